@@ -24,6 +24,20 @@ export interface EyeCoefficients {
   eyeBlinkRight: number;
 }
 
+/** Open eyes that look straight ahead. */
+export const NEUTRAL_EYES: Readonly<EyeCoefficients> = {
+  eyeLookInLeft: 0,
+  eyeLookOutLeft: 0,
+  eyeLookUpLeft: 0,
+  eyeLookDownLeft: 0,
+  eyeLookInRight: 0,
+  eyeLookOutRight: 0,
+  eyeLookUpRight: 0,
+  eyeLookDownRight: 0,
+  eyeBlinkLeft: 0,
+  eyeBlinkRight: 0,
+};
+
 /** One camera frame, in the camera's coordinate space. The pose is meaningless unless `tracked`. */
 export interface RawFaceSample extends EyeCoefficients {
   /** Capture time on the camera's clock, whose origin is unrelated to the tick clock's. */
