@@ -1,0 +1,72 @@
+import { sumBy } from 'es-toolkit';
+
+import { createTurn, type HeadMotion } from '@/dev/head/head-motion';
+import { NEUTRAL_POSE, type Pose } from '@/lib/tracking/types';
+
+export const SCRIPT_STEPS = ['Hold still', 'Aim', 'Glance', 'Check behind', 'Lean'] as const;
+export type ScriptStep = (typeof SCRIPT_STEPS)[number];
+
+interface Move {
+  step: ScriptStep;
+  /** Omitted axes are 0. */
+  target: Partial<Pose>;
+  turnS: number;
+  holdS: number;
+}
+
+/** Aiming peaks below the default `speedLow`, and the quick turns above the default `speedHigh`. */
+const MOVES: readonly Move[] = [
+  { step: 'Aim', target: { yawDeg: 8, pitchDeg: 4 }, turnS: 1.5, holdS: 0.7 },
+  { step: 'Aim', target: { yawDeg: -7, pitchDeg: 6 }, turnS: 2.3, holdS: 0.7 },
+  { step: 'Aim', target: {}, turnS: 1.4, holdS: 0.4 },
+  { step: 'Glance', target: { yawDeg: -22, pitchDeg: 2 }, turnS: 0.4, holdS: 1.1 },
+  { step: 'Glance', target: {}, turnS: 0.4, holdS: 0.6 },
+  { step: 'Glance', target: { yawDeg: 30, pitchDeg: 1 }, turnS: 0.45, holdS: 1.1 },
+  { step: 'Glance', target: {}, turnS: 0.45, holdS: 0.7 },
+  { step: 'Check behind', target: { yawDeg: -54, pitchDeg: 3, xCm: 9 }, turnS: 0.7, holdS: 1.7 },
+  { step: 'Check behind', target: {}, turnS: 0.7, holdS: 0.7 },
+  { step: 'Lean', target: { pitchDeg: -9, yCm: -3, zCm: -11 }, turnS: 0.8, holdS: 1 },
+  { step: 'Lean', target: { rollDeg: 7, xCm: 10, yCm: 3 }, turnS: 1.1, holdS: 0.5 },
+  { step: 'Lean', target: { rollDeg: -7, xCm: -10, yCm: 3 }, turnS: 1.6, holdS: 0.5 },
+  { step: 'Lean', target: {}, turnS: 1, holdS: 0.8 },
+];
+
+const SEGMENTS = MOVES.map((move, index) => ({
+  step: move.step,
+  startS: sumBy(MOVES.slice(0, index), getDurationS),
+  motion: createTurn(
+    { ...NEUTRAL_POSE, ...MOVES.at(index - 1)?.target },
+    { ...NEUTRAL_POSE, ...move.target },
+    move.turnS,
+  ),
+}));
+const LOOP_DURATION_S = sumBy(MOVES, getDurationS);
+const RETURN_TO_NEUTRAL_S = 0.6;
+
+function getDurationS(move: Move): number {
+  return move.turnS + move.holdS;
+}
+
+export interface HeadScript {
+  motion: HeadMotion;
+  getStep: (elapsedS: number) => ScriptStep;
+}
+
+/** Returns from `startPose` to neutral, stays there until `stillS`, and then loops the moves. */
+export function createHeadScript(startPose: Pose, stillS: number): HeadScript {
+  const loopStartS = Math.max(stillS, RETURN_TO_NEUTRAL_S);
+  const returnToNeutral = createTurn(startPose, NEUTRAL_POSE, RETURN_TO_NEUTRAL_S);
+
+  /** Negative before the loop starts. */
+  const getLoopTimeS = (elapsedS: number) => (elapsedS - loopStartS) % LOOP_DURATION_S;
+  const findSegment = (elapsedS: number) =>
+    SEGMENTS.findLast(({ startS }) => startS <= getLoopTimeS(elapsedS));
+
+  return {
+    motion: (elapsedS) => {
+      const segment = findSegment(elapsedS);
+      return segment?.motion(getLoopTimeS(elapsedS) - segment.startS) ?? returnToNeutral(elapsedS);
+    },
+    getStep: (elapsedS) => findSegment(elapsedS)?.step ?? 'Hold still',
+  };
+}
