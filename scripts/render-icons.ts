@@ -1,10 +1,11 @@
-/** Renders every committed PNG of the mark from assets/owl-mark.svg. */
+/** `npm run icons`: renders every committed PNG of the mark from assets/owl-mark.svg. */
+
 import { readFile } from 'node:fs/promises';
 
 import { chromium } from '@playwright/test';
-import which from 'which';
 
 import { COLORS } from '@/constants/theme';
+import { CHROMIUM_LAUNCH_OPTIONS } from '@/dev/server/chromium';
 
 const RENDER_TARGETS = [
   // The App Store rejects an icon with an alpha channel.
@@ -15,15 +16,7 @@ const RENDER_TARGETS = [
 
 async function renderIcons(): Promise<void> {
   const svg = await readFile('assets/owl-mark.svg', 'utf8');
-  const browser = await chromium.launch({
-    executablePath: await which('chromium'),
-    args: [
-      '--disable-background-networking',
-      '--disable-component-update',
-      '--disable-sync',
-      '--disable-quic',
-    ],
-  });
+  const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS);
   try {
     for (const { path, sizePx, paddingPx, isOpaque } of RENDER_TARGETS) {
       const page = await browser.newPage({ viewport: { width: sizePx, height: sizePx } });
