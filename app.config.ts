@@ -41,6 +41,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-dev-client',
+    // An app built with Xcode 27 fails at launch unless it adopts the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       {
