@@ -42,7 +42,7 @@ const services: Services = {
 };
 
 registerRootComponent(() => (
-  <DevPage>
+  <DevPage standIns={window.standIns}>
     <App services={services} />
   </DevPage>
 ));

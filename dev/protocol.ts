@@ -16,8 +16,16 @@ export const LISTENER_PATH = '/listener';
 
 export type ListenerStatus = 'listening' | 'portTaken' | 'stopped';
 
+export interface ListenerInfo {
+  status: ListenerStatus;
+  port: number;
+  host: string;
+  /** Where the relay sends. The listener receives those packets only if this equals `host`. */
+  relayHost: string;
+}
+
 export type ListenerEvent =
-  | { type: 'status'; status: ListenerStatus; port: number; relayHost: string }
+  | { type: 'status'; listener: ListenerInfo }
   | { type: 'packet'; receivedAtMs: number; pose: Pose }
   | { type: 'invalidPacket' };
 

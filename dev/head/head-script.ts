@@ -16,9 +16,9 @@ interface Move {
 
 /** Aiming peaks below the default `speedLow`, and the quick turns above the default `speedHigh`. */
 const MOVES: readonly Move[] = [
-  { step: 'Aim', target: { yawDeg: 8, pitchDeg: 4 }, turnS: 1.5, holdS: 0.7 },
-  { step: 'Aim', target: { yawDeg: -7, pitchDeg: 6 }, turnS: 2.3, holdS: 0.7 },
-  { step: 'Aim', target: {}, turnS: 1.4, holdS: 0.4 },
+  { step: 'Aim', target: { yawDeg: 10, pitchDeg: 4 }, turnS: 1.5, holdS: 0.7 },
+  { step: 'Aim', target: { yawDeg: -9, pitchDeg: 7 }, turnS: 2.6, holdS: 0.7 },
+  { step: 'Aim', target: {}, turnS: 1.6, holdS: 0.4 },
   { step: 'Glance', target: { yawDeg: -22, pitchDeg: 2 }, turnS: 0.4, holdS: 1.1 },
   { step: 'Glance', target: {}, turnS: 0.4, holdS: 0.6 },
   { step: 'Glance', target: { yawDeg: 30, pitchDeg: 1 }, turnS: 0.45, holdS: 1.1 },

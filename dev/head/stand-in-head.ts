@@ -4,17 +4,22 @@ import { createHeadScript, type HeadScript, type ScriptStep } from '@/dev/head/h
 import { CAMERA_RATE_HZ, createTracePlayer } from '@/dev/head/trace-player';
 import { createCameraNoise } from '@/dev/motion/camera-noise';
 import { createFaceSample } from '@/dev/motion/create-face-sample';
-import type { TraceRow } from '@/dev/motion/parse-trace';
+import type { Trace } from '@/dev/motion/parse-trace';
 import { subscribeToSwitch, type SwitchesStore } from '@/dev/stand-ins/switches-store';
 import { createTimerTickSource } from '@/dev/stand-ins/timer-tick-source';
 import type { FaceListener, Unsubscribe } from '@/lib/services';
+import { COUNTDOWN_S } from '@/lib/session/center-countdown';
 import { NEUTRAL_POSE, type Pose } from '@/lib/tracking/types';
 
-/** Covers the app's 3 s countdown and the still moment after it, which becomes the center. */
-export const STILL_AFTER_START_S = 4.5;
+/** Covers the app's countdown and the still moment after it, which becomes the center. */
+export const STILL_AFTER_START_S = COUNTDOWN_S + 1.5;
 /** A trace has its own sample rate and arrival times, so it is polled faster than a camera runs. */
 const TRACE_POLL_RATE_HZ = 240;
 const NOISE_SEED = 1;
+
+export interface NamedTrace extends Trace {
+  name: string;
+}
 
 /** In each `Partial<Pose>`, omitted axes are 0. */
 export interface StandInHead {
@@ -24,8 +29,9 @@ export interface StandInHead {
   sweepAt: (speedDegPerS: number) => void;
   /** Sets the pose that the `pointer` mode follows. */
   setPointerTarget: (pose: Partial<Pose>) => void;
-  /** Sets the rows that the `trace` mode loops. Without rows, that mode has no face in view. */
-  setTrace: (rows: readonly TraceRow[]) => void;
+  /** Sets what the `trace` mode loops. Without a trace, that mode has no face in view. */
+  setTrace: (trace: NamedTrace) => void;
+  getTrace: () => NamedTrace | null;
   /** Null unless the script is playing. */
   getScriptStep: () => ScriptStep | null;
   /** Delivers camera samples until the returned function is called. One listener at a time. */
@@ -42,7 +48,7 @@ export function createStandInHead(
   let motionStartS = 0;
   let script: HeadScript | null = null;
   let pointerTarget: Pose = NEUTRAL_POSE;
-  let traceRows: readonly TraceRow[] = [];
+  let trace: NamedTrace | null = null;
   let restartMode: (() => void) | null = null;
 
   const getPose = (timeS = frameClock.getTimeS()) => motion(Math.max(0, timeS - motionStartS));
@@ -59,7 +65,7 @@ export function createStandInHead(
 
   function startTrace(onSample: FaceListener['onSample'], stillS: number): Unsubscribe {
     const startS = frameClock.getTimeS();
-    const takeSamples = createTracePlayer(traceRows, stillS);
+    const takeSamples = createTracePlayer(trace?.rows ?? [], stillS);
     return frameClock.start(TRACE_POLL_RATE_HZ, (timeS) => {
       for (const sample of takeSamples(timeS - startS)) {
         onSample({ ...sample, timeS: startS + sample.timeS });
@@ -88,10 +94,11 @@ export function createStandInHead(
     setPointerTarget: (pose) => {
       pointerTarget = { ...NEUTRAL_POSE, ...pose };
     },
-    setTrace: (rows) => {
-      traceRows = rows;
+    setTrace: (nextTrace) => {
+      trace = nextTrace;
       restartMode?.();
     },
+    getTrace: () => trace,
     getScriptStep: () => script?.getStep(frameClock.getTimeS() - motionStartS) ?? null,
 
     startSamples: (onSample) => {

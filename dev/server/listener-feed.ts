@@ -12,7 +12,8 @@ export function feedListenerEvents(
   const sendEvent = (event: ListenerEvent) => client.send(JSON.stringify(event));
 
   function sendStatus() {
-    sendEvent({ type: 'status', status: listener.status, port: listener.port, relayHost });
+    const { status, port, host } = listener;
+    sendEvent({ type: 'status', listener: { status, port, host, relayHost } });
   }
 
   function sendPacket({ receivedAtMs, pose }: ReceivedPacket) {

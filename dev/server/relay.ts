@@ -1,18 +1,17 @@
 import { createSocket } from 'node:dgram';
 
 import type { WebSocket } from 'ws';
-import { z } from 'zod';
 
 import { LOOPBACK_HOST } from '@/dev/server/settings';
+import { MAX_PORT, portSchema } from '@/lib/connection/target';
 
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
-const portSchema = z.coerce.number().int().min(1).max(65_535);
 
 /** Serves one client of RELAY_PATH. The client chooses the port, and never the host. */
 export function relayPackets(client: WebSocket, host: string, portParameter: string | null): void {
-  const { data: port } = portSchema.safeParse(portParameter);
+  const { data: port } = portSchema.safeParse(Number(portParameter));
   if (port === undefined) {
-    client.close(POLICY_VIOLATION_CLOSE_CODE, 'port must be an integer from 1 to 65535');
+    client.close(POLICY_VIOLATION_CLOSE_CODE, `port must be an integer from 1 to ${MAX_PORT}`);
     return;
   }
 

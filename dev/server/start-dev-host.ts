@@ -13,8 +13,8 @@ import { startHostServer } from '@/dev/server/host-server';
 import { startMetro } from '@/dev/server/metro';
 import { LOOPBACK_HOST, PROJECT_DIRECTORY, PUBLIC_DIRECTORY } from '@/dev/server/settings';
 import { UdpListener } from '@/dev/server/udp-listener';
+import { DEFAULT_PORT } from '@/lib/connection/target';
 
-const OPENTRACK_PORT = 4242;
 /** Tried in order. The browser keeps the app's storage per port, so a stable one comes first. */
 const PAGE_PORTS = portNumbers(8240, 8249);
 const WORKERS_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist/workers');
@@ -34,7 +34,7 @@ async function startDevHost(relayHost: string): Promise<void> {
   const workerBuild = await context(getWorkerBuildOptions(WORKERS_DIRECTORY));
   await Promise.all([workerBuild.watch(), metro.waitForBundle()]);
 
-  const listener = new UdpListener(OPENTRACK_PORT);
+  const listener = new UdpListener(DEFAULT_PORT);
   const { url } = await startHostServer({
     listener,
     relayHost,

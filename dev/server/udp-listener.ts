@@ -23,6 +23,7 @@ const PORT_TAKEN_CODES: unknown[] = ['EADDRINUSE', 'EACCES'];
 
 /** Stands in for opentrack: receives and decodes datagrams on loopback. */
 export class UdpListener extends EventEmitter<{ packet: [ReceivedPacket]; status: [] }> {
+  readonly host = LOOPBACK_HOST;
   status: ListenerStatus = 'stopped';
   private socket: Socket | null = null;
 
@@ -43,7 +44,7 @@ export class UdpListener extends EventEmitter<{ packet: [ReceivedPacket]; status
     });
 
     try {
-      await once(socket.bind(this.port, LOOPBACK_HOST), 'listening');
+      await once(socket.bind(this.port, this.host), 'listening');
     } catch (error) {
       socket.close();
       if (!PORT_TAKEN_CODES.includes((error as NodeJS.ErrnoException).code)) throw error;

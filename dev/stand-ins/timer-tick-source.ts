@@ -5,21 +5,19 @@ import type { TickSource } from '@/lib/services';
  * Browsers clamp nested timeouts to 4 ms, so the page uses `createWorkerTickSource`.
  */
 export function createTimerTickSource(): TickSource {
-  const getTimeS = () => performance.now() / 1000;
-
   return {
-    getTimeS,
+    getTimeS: () => performance.now() / 1000,
     start: (rateHz, onTick) => {
-      const startTimeS = getTimeS();
+      const startMs = performance.now();
       let timeout: ReturnType<typeof setTimeout>;
 
       function scheduleTick(tickIndex: number) {
-        const tickTimeS = startTimeS + tickIndex / rateHz;
-        const delayMs = Math.max(0, Math.ceil((tickTimeS - getTimeS()) * 1000));
+        const deadlineMs = startMs + (1000 * tickIndex) / rateHz;
+        const delayMs = Math.max(0, Math.ceil(deadlineMs - performance.now()));
         timeout = setTimeout(() => {
           // Scheduled first, so that `onTick` can cancel it.
           scheduleTick(tickIndex + 1);
-          onTick(tickTimeS);
+          onTick(deadlineMs / 1000);
         }, delayMs);
       }
 
