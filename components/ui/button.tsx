@@ -9,7 +9,9 @@ import { Text } from './text';
 const VARIANTS = {
   primary: { frame: 'bg-accent', text: 'text-on-accent', color: 'on-accent' },
   secondary: { frame: 'border border-accent/60', text: 'text-accent', color: 'accent' },
+  tinted: { frame: 'bg-accent/tint', text: 'text-accent', color: 'accent' },
   destructive: { frame: 'border border-error/60', text: 'text-error', color: 'error' },
+  quiet: { frame: 'border border-control-border', text: 'text-muted', color: 'muted' },
   plain: { frame: '', text: 'text-accent', color: 'accent' },
 } as const;
 

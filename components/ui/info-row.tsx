@@ -25,3 +25,7 @@ export function InfoRow({ symbol, tone, title, detail }: InfoRowProps) {
     </View>
   );
 }
+
+export function InfoRows({ rows }: { rows: readonly InfoRowProps[] }) {
+  return rows.map((row) => <InfoRow key={row.title} {...row} />);
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useShallow } from 'zustand/shallow';
+
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { useAppStore, useServices } from '@/hooks/use-app-store';
+import { useLiveStats } from '@/hooks/use-live-stats';
+
+import { describeSession } from './session-notices';
+
+export function SessionBanner() {
+  const navigation = useNavigation();
+  const { links } = useServices();
+  const { status, isFaceCameraSupported, stop } = useAppStore('session', (session) => session);
+  const hasTarget = useAppStore('target', ({ value }) => value !== null);
+  const isWifi = useAppStore('network', ({ network }) => network.isWifi);
+  const { action, ...content } = useLiveStats(
+    useShallow(({ stats }) =>
+      describeSession({ status, isFaceCameraSupported, hasTarget, isWifi, stats }),
+    ),
+  );
+
+  const buttons = {
+    openSettings: { label: 'Open Settings', onPress: () => void links.openSettings() },
+    openConnection: {
+      label: 'Set up the connection',
+      onPress: () => navigation.navigate('Tabs', { screen: 'Connection' }),
+    },
+    stop: { label: 'End and center the game view', onPress: stop },
+  };
+
+  return (
+    <Notice testID="session-banner" {...content}>
+      {action && <Button variant="secondary" size="small" {...buttons[action]} />}
+    </Notice>
+  );
+}
