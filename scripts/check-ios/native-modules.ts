@@ -14,7 +14,7 @@ registerDynamicLanguage({ swift });
 const IMPORTED_FIELD_NAMES = Object.keys(NEUTRAL_EYES);
 
 const readString = (literal: SgNode) => literal.text().slice(1, -1);
-const readName = (node: SgNode) => node.field('name').text();
+const findText = (root: SgNode, kind: string) => root.find({ rule: { kind } })?.text() ?? '';
 const findNodes = (root: SgNode, kind: string) => root.findAll({ rule: { kind } });
 
 /** tree-sitter marks an unexpected token as ERROR, and inserts a missing one as an empty leaf. */
@@ -54,10 +54,12 @@ function parseDeclaration(source: string) {
     .map(readString);
 
   for (const property of findNodes(root, 'property_signature')) {
-    const name = readName(property);
+    const name = findText(property, 'property_identifier');
     const [, declaration] = property.ancestors();
     const interfaceName =
-      declaration?.kind() === 'interface_declaration' ? readName(declaration) : '';
+      declaration?.kind() === 'interface_declaration'
+        ? findText(declaration, 'type_identifier')
+        : '';
     const component = property.text().includes('=> Promise<') ? 'AsyncFunction' : 'Function';
     if (interfaceName.endsWith('Module')) members.push(`${component} ${name}`);
     else if (interfaceName.endsWith('Events')) members.push(`Events ${name}`);
