@@ -7,7 +7,7 @@ import { registerRootComponent } from 'expo';
 import { setStringAsync } from 'expo-clipboard';
 
 import { App } from '@/app';
-import { persistStoreRecord } from '@/dev/browser/persist-store-record';
+import { persistSwitches } from '@/dev/browser/persist-switches';
 import { openRelayTransport } from '@/dev/browser/relay-transport';
 import { createWorkerTickSource } from '@/dev/browser/worker-tick-source';
 import { createStandInHead } from '@/dev/head/stand-in-head';
@@ -18,7 +18,7 @@ import { createSwitchesStore } from '@/dev/stand-ins/switches-store';
 import type { Services } from '@/lib/services';
 
 const switchesStore = createSwitchesStore(window.initialSwitches);
-persistStoreRecord(switchesStore);
+persistSwitches(switchesStore);
 const head = createStandInHead(switchesStore, createWorkerTickSource());
 window.standIns = { switchesStore, head };
 

@@ -6,10 +6,14 @@ import { Card } from '@/components/ui/card';
 import { CardTitle } from '@/dev/page/card-title';
 import { SwitchChip, SwitchSelect } from '@/dev/page/switch-controls';
 
+function restartApp(): void {
+  location.reload();
+}
+
 /** Models a reinstall: the app starts with no data, and the App Store keeps its record. */
 async function clearStorage(): Promise<void> {
   await AsyncStorage.clear();
-  location.reload();
+  restartApp();
 }
 
 export function PhoneControls() {
@@ -33,7 +37,8 @@ export function PhoneControls() {
       <div className="grid grid-cols-2 gap-2 min-[380px]:grid-cols-3">
         <SwitchChip name="isCameraCovered" label="Cover camera" />
         <SwitchChip name="isCameraDenied" label="Deny camera" />
-        <SwitchChip name="isFaceCameraMissing" label="No face camera" />
+        {/* The app checks for the face camera only at launch. */}
+        <SwitchChip name="isFaceCameraMissing" label="No face camera" onToggle={restartApp} />
         <SwitchChip name="isInBackground" label="In background" />
         <SwitchChip name="isWifiOff" label="Wi-Fi off" />
         <SwitchSelect

@@ -8,7 +8,14 @@ type SwitchName<Value> = {
   [Name in keyof Switches]: Switches[Name] extends Value ? Name : never;
 }[keyof Switches];
 
-export function SwitchChip({ name, label }: { name: SwitchName<boolean>; label: string }) {
+interface SwitchChipProps {
+  name: SwitchName<boolean>;
+  label: string;
+  /** Called after the switch has changed. */
+  onToggle?: () => void;
+}
+
+export function SwitchChip({ name, label, onToggle }: SwitchChipProps) {
   const { switchesStore } = useStandIns();
   const isOn = useSwitch(name);
   return (
@@ -16,7 +23,10 @@ export function SwitchChip({ name, label }: { name: SwitchName<boolean>; label: 
       role="switch"
       label={label}
       isSelected={isOn}
-      onPress={() => switchesStore.setState({ [name]: !isOn })}
+      onPress={() => {
+        switchesStore.setState({ [name]: !isOn });
+        onToggle?.();
+      }}
       className="px-1 *:text-center"
     />
   );

@@ -43,14 +43,15 @@ function explainSilence({ listener, pose }: Reception): InfoRowProps {
     : {
         symbol: 'access-point',
         title: 'Waiting for packets',
-        detail: 'Enter this on the app’s Connection screen, save it, and press Start.',
+        detail:
+          'This view stands in for opentrack and a game. Step through the app’s introduction, save this address, and press Start.',
       };
 }
 
 function ConnectionValues({ listener }: { listener: ListenerInfo }) {
-  const values = { 'PC address': EXAMPLE_PC_IP_ADDRESS, Port: listener.port };
+  const values = { 'PC IP address': EXAMPLE_PC_IP_ADDRESS, Port: listener.port };
   return (
-    <>
+    <View className="grow gap-1">
       <View className="flex-row gap-2">
         {Object.entries(values).map(([label, value]) => (
           <View key={label} className="grow gap-0.5 rounded-input bg-inset px-3 py-2">
@@ -59,19 +60,24 @@ function ConnectionValues({ listener }: { listener: ListenerInfo }) {
           </View>
         ))}
       </View>
-      <Text className="text-caption text-muted">
-        Whatever address you type, the relay delivers to {listener.relayHost}.
+      <Text className="text-center text-caption text-muted">
+        Any address is relayed to {listener.relayHost}.
       </Text>
-    </>
+    </View>
   );
 }
 
-/** Covers the scene while no packet arrives, and gives the next step. */
+/** Dims the scene while no packet arrives, and gives the next step. */
 export function ReceptionOverlay({ reception }: { reception: Reception }) {
   return (
-    <View className="absolute inset-0 items-center justify-center bg-screen/30 p-3">
-      <Card role="status" className="w-full max-w-[380px] gap-2.5 bg-card/95 p-3.5">
-        <InfoRow {...explainSilence(reception)} />
+    <View className="grow items-center justify-end bg-screen/20 p-3 pt-12">
+      <Card
+        role="status"
+        className="w-full max-w-[640px] flex-row flex-wrap items-center gap-x-4 gap-y-2 p-3"
+      >
+        <View className="shrink grow-[99] basis-[260px]">
+          <InfoRow {...explainSilence(reception)} />
+        </View>
         {reception.listener && <ConnectionValues listener={reception.listener} />}
       </Card>
     </View>
