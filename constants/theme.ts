@@ -17,6 +17,7 @@ export const COLORS = {
   warning: '#FBBF24',
   error: '#F87171',
   info: '#60A5FA',
+  history: '#A78BFA',
 } as const;
 
 export type ColorName = keyof typeof COLORS;

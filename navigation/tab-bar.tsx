@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { useServices } from '@/hooks/use-app-store';
 
 const TAB_ICONS = {
-  Tracking: 'face-recognition',
+  Tracking: 'radar',
   Tuning: 'tune-variant',
   Presets: 'bookmark-multiple',
   Connection: 'monitor-cellphone',
@@ -16,7 +16,7 @@ const TAB_ICONS = {
 
 export type TabName = keyof typeof TAB_ICONS;
 
-/** Tabs take their labels' widths, so that "Connection" fits on a 320-point screen. */
+/** As in the system's tab bar, labels keep their size and a long press enlarges them. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { haptics } = useServices();
   return (
@@ -33,11 +33,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-label={name}
             aria-selected={isSelected}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={name}
             onPress={() => {
               haptics.play('light');
               navigation.navigate(name);
             }}
-            className="h-14 min-w-14 grow items-center justify-center gap-1 active:opacity-70"
+            className="h-14 flex-1 items-center justify-center gap-1 active:opacity-70"
           >
             <Icon
               name={TAB_ICONS[name as TabName]}
@@ -45,9 +47,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               sizePt={22}
             />
             <Text
-              maxFontSizeMultiplier={1.15}
+              allowFontScaling={false}
+              numberOfLines={1}
               className={mergeClasses(
-                'min-w-14 text-center font-semibold text-label',
+                'font-semibold text-label',
                 isSelected ? 'text-accent' : 'text-muted',
               )}
             >

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { GuideNotice } from '@/components/help/guide-notice';
 import { NO_MOVEMENT_CAUSES, PLAYING_TIPS, SETUP_STEPS } from '@/components/help/help-content';
+import { SupportLink } from '@/components/help/support-link';
 import { ScreenFrame } from '@/components/layout/screen-frame';
 import { ScreenHeader } from '@/components/layout/screen-header';
 import { ScrollColumn } from '@/components/layout/scroll-column';
@@ -34,6 +35,7 @@ export function HelpScreen() {
             title="Your face stays on your phone"
             detail="No picture is saved or sent. Only your head’s position and angle go out, and only to your PC. There are no accounts and no analytics."
           />
+          <SupportLink label="Privacy statement" variant="tinted" fragment="#privacy" />
           <Button
             label={isPro ? 'Your Pro features' : 'Get or restore Pro'}
             variant="tinted"

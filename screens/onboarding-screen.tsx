@@ -38,15 +38,6 @@ export function OnboardingScreen() {
         <View className="min-h-14 flex-row items-center gap-2">
           <OwlMark sizePt={30} />
           <Text className="flex-1 font-bold text-heading">Owlturn</Text>
-          {isCameraStep && (
-            <Button
-              label="Not now"
-              variant="plain"
-              size="small"
-              className="px-1"
-              onPress={finishOnboarding}
-            />
-          )}
         </View>
         <OnboardingProgress stepIndex={stepIndex} stepCount={ONBOARDING_STEPS.length} />
       </View>

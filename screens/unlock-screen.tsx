@@ -57,7 +57,7 @@ export function UnlockScreen() {
       <ScrollColumn contentContainerClassName="justify-center gap-5">
         <View className="items-center gap-1.5">
           <OwlMark sizePt={96} />
-          <Text className="text-center font-bold text-hero">Make it move like you do</Text>
+          <Text className="pt-2 text-center font-bold text-hero">Make it move like you do</Text>
           <Text className="text-center text-subdued">
             One purchase, yours to keep. No subscription.
           </Text>

@@ -34,7 +34,7 @@ export function ChartLegend() {
         )}
         <LegendItem
           label={`Your last ${SPEED_HISTORY_S} s`}
-          swatchClasses={['h-2 bg-warning/50']}
+          swatchClasses={['h-2 bg-history/60']}
         />
       </View>
       <Text className="text-center text-caption text-muted">

@@ -21,5 +21,5 @@ export const HistogramArea = memo(function HistogramArea({ scale }: { scale: Cha
     return createLinePath([[left, bottom], ...outline, [right, bottom]]);
   }, [history, scale]);
 
-  return <Path testID="speed-histogram" d={path} fill={COLORS.warning} fillOpacity={0.35} />;
+  return <Path testID="speed-histogram" d={path} fill={COLORS.history} fillOpacity={0.45} />;
 });

@@ -19,8 +19,10 @@ export function HostField({ form }: { form: TargetForm }) {
   function changeText(text: string): void {
     const { host, portText } = splitAddress(text);
     const isPasted = !value.startsWith(text.slice(0, -1));
-    if (portText) form.setValue('port', portText, { shouldValidate: true, shouldDirty: true });
+    // Both values are set before any validation, which is asynchronous and reads both.
+    if (portText) form.setValue('port', portText, { shouldDirty: true });
     onChange(portText && isPasted ? host : text);
+    void form.trigger('port');
   }
 
   function finishEditing(): void {

@@ -14,12 +14,12 @@ const WARNINGS = {
   },
   self: {
     symbol: 'cellphone',
-    title: 'That is this phone’s own address',
+    title: 'That’s this phone’s address',
     detail: 'Enter the address of the PC that runs opentrack.',
   },
   outside: {
     symbol: 'router-wireless',
-    title: 'That address is on another network',
+    title: 'That’s on another network',
     detail: 'Check it for typos, and that the phone and PC use the same router.',
   },
 } as const;

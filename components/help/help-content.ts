@@ -5,7 +5,7 @@ import { DEFAULT_PORT } from '@/lib/connection/target';
 export const SETUP_STEPS: InfoRowProps[] = [
   {
     title: 'Install opentrack on your PC',
-    detail: 'It’s free, from github.com/opentrack/opentrack.',
+    detail: 'It’s free. Get the Windows installer from github.com/opentrack/opentrack.',
   },
   {
     title: 'Choose its input and output',
@@ -73,7 +73,6 @@ export const PLAYING_TIPS: InfoRowProps[] = [
   {
     symbol: 'weather-night',
     title: 'Dim for long flights',
-    detail:
-      'The moon button blacks out the screen. Tracking carries on, and the phone stays cooler.',
+    detail: 'The moon button blacks out the screen. Tracking carries on behind it.',
   },
 ];

@@ -41,9 +41,9 @@ export function PhoneWithFace({ transform }: { transform: string }) {
         stroke={COLORS.accent}
       />
       <Path
-        d="M0 -14c7 0 11 5 11 12c0 9 -5 16 -11 16s-11 -7 -11 -16c0 -7 4 -12 11 -12ZM0 -14c6 8 6 20 0 28M-11 -2c7 3 15 3 22 0"
+        d="M0 -14c8 0 12 5 12 13c0 9 -6 15 -12 15s-12 -6 -12 -15c0 -8 4 -13 12 -13ZM-2 -4v2M6 -4v2M-2 5q4 3.5 8 0"
         {...LINE_STYLE}
-        strokeWidth={1.6}
+        strokeWidth={1.8}
         stroke={COLORS.foreground}
       />
     </G>

@@ -17,7 +17,7 @@ export function OnboardingCard({ Illustration, title, body, hint }: OnboardingSt
             <Illustration />
           </View>
         </View>
-        <View className="grow basis-64 gap-3">
+        <View className="min-h-40 grow basis-64 gap-3">
           <Text role="heading" className="text-center font-bold text-hero">
             {title}
           </Text>

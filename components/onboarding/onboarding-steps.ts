@@ -17,25 +17,25 @@ export const ONBOARDING_STEPS: OnboardingStep[] = [
   {
     Illustration: BridgeIllustration,
     title: 'Install opentrack on your PC',
-    body: 'Owlturn follows your head. opentrack, a free Windows app, passes that movement to your games.',
+    body: 'Owlturn follows your head, and this free Windows app passes it on to your games.',
     hint: 'Get it at github.com/opentrack/opentrack',
   },
   {
     Illustration: InputIllustration,
-    title: 'Set its input to “UDP over network”',
+    title: 'Set its input to\n“UDP over network”',
     body: 'Choose “freetrack 2.0 Enhanced” as the output, leave the filter blank, and press Start.',
-    hint: 'If Windows asks, allow opentrack through the firewall.',
+    hint: 'If Windows asks, allow it through the firewall.',
   },
   {
     Illustration: PlacementIllustration,
     title: 'Prop your phone facing you',
     body: 'Stand it under or beside your monitor, about an arm’s length away, where it sees your whole face.',
-    hint: 'Upright or sideways both work. Plug it in for long flights.',
+    hint: 'Upright and sideways both work.',
   },
   {
     Illustration: CameraIllustration,
     title: 'Let Owlturn see you turn',
-    body: 'The front camera measures where your head points. It runs only while you track.',
+    body: 'Allow the front camera next. It measures where your head points, only while you track.',
     hint: 'No picture is ever saved or leaves your phone.',
   },
 ];

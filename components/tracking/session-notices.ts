@@ -24,7 +24,7 @@ const STATUS_NOTICES: Record<SessionStatus, SessionNotice> = {
   },
   searching: {
     tone: 'info',
-    symbol: 'face-recognition',
+    symbol: 'account-search',
     title: 'Searching for your face',
     detail: 'Sit about an arm’s length from the phone, with nothing covering its camera.',
   },
@@ -36,7 +36,7 @@ const STATUS_NOTICES: Record<SessionStatus, SessionNotice> = {
   },
   holding: {
     tone: 'warning',
-    symbol: 'motion-pause',
+    symbol: 'account-off',
     title: 'Holding your view',
     detail: 'The camera lost your face. Turn back toward the phone to carry on.',
   },

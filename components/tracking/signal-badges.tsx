@@ -38,6 +38,11 @@ function SignalBadge({ label, selectBadge }: SignalBadgeProps) {
   );
 }
 
+function selectConfidenceBadge({ isFaceDetected, rates }: LiveStats) {
+  if (!rates) return 'unknown';
+  return isFaceDetected ? assessConfidence(rates).level : 'poor';
+}
+
 function selectEyeBadge({ isFaceDetected, isEyeFocused }: LiveStats) {
   if (!isFaceDetected) return 'unknown';
   return isEyeFocused ? 'eyesFocused' : 'eyesFree';
@@ -50,10 +55,7 @@ export function SignalBadges() {
         label="Face"
         selectBadge={({ isFaceDetected }) => (isFaceDetected ? 'faceDetected' : 'faceMissing')}
       />
-      <SignalBadge
-        label="Confidence"
-        selectBadge={({ rates }) => (rates ? assessConfidence(rates).level : 'unknown')}
-      />
+      <SignalBadge label="Confidence" selectBadge={selectConfidenceBadge} />
       <SignalBadge label="Eyes" selectBadge={selectEyeBadge} />
     </View>
   );

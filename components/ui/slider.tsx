@@ -84,7 +84,7 @@ export function Slider({ label, range, value, valueText, defaultValue, onChange 
           }
           onKeyDown={handleKeyDown}
           onLayout={onLayout}
-          className="h-11 flex-1 cursor-pointer justify-center"
+          className="h-11 flex-1 cursor-pointer justify-center rounded-badge"
         >
           <View className="h-1.5 overflow-hidden rounded-full bg-track">
             <View className="h-full bg-accent/70" style={{ width: toPercent(value) }} />

@@ -1,20 +1,28 @@
 import { mapValues } from 'es-toolkit';
 
 const WINDOW_S = 1;
+/** Rates change no faster than a player can read them. */
+const UPDATE_INTERVAL_S = 0.25;
 
-/** Turns cumulative counts into rates per second, over consecutive windows of WINDOW_S. */
+/** Turns cumulative counts into rates per second, over a sliding window of about WINDOW_S. */
 export class RateMeter<Name extends string> {
-  private windowStart: { timeS: number; totals: Record<Name, number> } | null = null;
+  private readings: { timeS: number; totals: Record<Name, number> }[] = [];
   private rates: Record<Name, number> | null = null;
 
-  /** Returns the rates of the latest complete window, or null before the first one ends. */
+  /** Returns null until the first window is complete. */
   measureRates(timeS: number, totals: Record<Name, number>): Record<Name, number> | null {
-    const start = (this.windowStart ??= { timeS, totals });
-    const elapsedS = timeS - start.timeS;
-    if (elapsedS >= WINDOW_S) {
-      this.rates = mapValues(totals, (total, name) => (total - start.totals[name]) / elapsedS);
-      this.windowStart = { timeS, totals };
+    const latest = this.readings.at(-1);
+    if (latest && timeS - latest.timeS < UPDATE_INTERVAL_S) return this.rates;
+
+    const start = this.readings.findLast((reading) => timeS - reading.timeS >= WINDOW_S);
+    if (start) {
+      this.rates = mapValues(
+        totals,
+        (total, name) => (total - start.totals[name]) / (timeS - start.timeS),
+      );
+      this.readings = this.readings.slice(this.readings.indexOf(start));
     }
+    this.readings.push({ timeS, totals });
     return this.rates;
   }
 }

@@ -52,7 +52,7 @@ export function PresetActionsSheet({ route }: StaticScreenProps<{ id: string; na
         }
       >
         <Text className="px-6 pb-5 text-center text-subdued">
-          This can’t be undone.{id === activePreset.id && ' Another preset becomes active.'}
+          This can’t be undone.{id === activePreset.id && '\nAnother preset becomes active.'}
         </Text>
       </Sheet>
     );
