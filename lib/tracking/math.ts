@@ -1,10 +1,11 @@
-import type { Vector3 } from './types';
+import type { Vector3, VectorPose } from './types';
 
 // Vectors are read by index: destructuring runs the iterator protocol, which is slow without a JIT.
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const CENTIMETERS_PER_METER = 100;
 export const ZERO_VECTOR: Vector3 = [0, 0, 0];
+export const NEUTRAL_VECTOR_POSE: VectorPose = { positionCm: ZERO_VECTOR, anglesDeg: ZERO_VECTOR };
 
 export function clamp(value: number, min: number, max: number): number {
   return value < min ? min : value > max ? max : value;

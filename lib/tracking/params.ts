@@ -58,7 +58,7 @@ export const PARAM_DEFINITIONS = {
     { yaw: false, pitch: false, roll: false, x: false, y: false, z: false },
     z.record(z.enum(AXES), z.boolean()),
   ),
-  smoothing: defineNumber('smoothing', 'free', 0.92, { min: 0, max: 1, step: 0.01 }),
+  smoothing: defineNumber('smoothing', 'free', 0.95, { min: 0, max: 1, step: 0.01 }),
   deadZoneDeg: defineNumber('smoothing', 'free', 0, { min: 0, max: 3, step: 0.1 }),
   stabilityGateDeg: defineNumber('stability', 'pro', 4, { min: 0, max: 15, step: 0.5 }),
   stabilityHoldMs: defineNumber('stability', 'pro', 80, {

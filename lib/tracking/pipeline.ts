@@ -1,134 +1,178 @@
-import { computeGain } from './gain-curve';
-import {
-  addScaled,
-  CENTIMETERS_PER_METER,
-  clamp,
-  computeDecay,
-  computeDistance,
-  interpolateVectors,
-  RADIANS_PER_DEGREE,
-  scaleVector,
-  subtractVectors,
-  ZERO_VECTOR,
-} from './math';
+import { AdaptiveGain } from './adaptive-gain';
+import { CenterFrame, isNearCenter } from './center-frame';
+import { computeCenterMigration } from './center-migration';
+import { EyeFocus, readEyeLook } from './eye-focus';
+import { createGainTick, type GainTick } from './gain-tick';
+import { computeDistance, NEUTRAL_VECTOR_POSE, subtractVectors } from './math';
+import { createClampedPose, mapOutput } from './output-mapping';
 import type { TuningParams } from './params';
-import {
-  computeAngleBetweenDeg,
-  convertAnglesToQuaternion,
-  convertQuaternionToAngles,
-  invertQuaternion,
-  multiplyQuaternions,
-  rotateVector,
-} from './quaternion';
+import { SampleClock } from './sample-clock';
+import { isValidSample } from './sample-validation';
+import { PoseSmoother } from './smoothing';
+import { SpeedEstimator } from './speed-estimator';
+import { StabilityGate } from './stability-gate';
+import { BLEND_DURATION_S, StepBlender } from './step-blender';
+import { PoseTimeline } from './timeline';
 import type {
-  Axis,
   Center,
   PipelineTelemetry,
   Pose,
   RawFaceSample,
   SampleStatus,
-  Vector3,
+  VectorPose,
 } from './types';
 
-const readRotation = ({ rotationRad }: { rotationRad: Vector3 }) =>
-  convertAnglesToQuaternion(scaleVector(rotationRad, 1 / RADIANS_PER_DEGREE));
+/** Creates the stages that depend on the center, for the first tracked sample. */
+function createCenterStages(sample: RawFaceSample, storedCenter: Center | null) {
+  const center = storedCenter && isNearCenter(sample, storedCenter) ? storedCenter : null;
+  return {
+    frame: new CenterFrame(center ?? sample),
+    eyeFocus: new EyeFocus(center?.eyeLookBaseline ?? readEyeLook(sample)),
+  };
+}
 
-const createCenter = (sample: RawFaceSample): Center => ({
-  positionM: sample.positionM,
-  rotationRad: sample.rotationRad,
-  eyeLookBaseline: [
-    sample.eyeLookInLeft - sample.eyeLookOutLeft,
-    sample.eyeLookUpLeft - sample.eyeLookDownLeft,
-    sample.eyeLookInRight - sample.eyeLookOutRight,
-    sample.eyeLookUpRight - sample.eyeLookDownRight,
-  ],
-});
+/** Creates the stages that follow one continuous motion, at rest at `pose`. */
+function createMotionStages(pose: VectorPose, timeS: number, params: TuningParams) {
+  return {
+    gate: new StabilityGate(pose, timeS),
+    smoother: new PoseSmoother(pose, params.smoothing),
+    timeline: new PoseTimeline(pose, timeS, params.responseMs),
+    speedEstimator: new SpeedEstimator(),
+  };
+}
 
-/** Turns camera samples into view poses: center, smoothing, adaptive gain, inversion, clamp. */
+/**
+ * Turns camera samples into view poses. `pushSample` and `computePose` call the stages in order;
+ * docs/adaptive-gain.md explains each. Time is always an argument, so a run is deterministic.
+ */
 export class TrackingPipeline {
-  private sample: RawFaceSample | null = null;
-  private arrivalS = 0;
-  private tickS = Infinity;
-  private speedDegPerS = 0;
-  private headDeg = ZERO_VECTOR;
-  private headCm = ZERO_VECTOR;
-  private viewDeg = ZERO_VECTOR;
+  private readonly clock = new SampleClock();
+  private readonly blender = new StepBlender();
+  private center: ReturnType<typeof createCenterStages> | null = null;
+  private motion: ReturnType<typeof createMotionStages>;
+  private adaptiveGain = new AdaptiveGain();
 
+  /** The newest sample, after smoothing. */
+  private smoothed = NEUTRAL_VECTOR_POSE;
+  private previousTickS: number | null = null;
+  // The values of the latest tick.
+  private head = NEUTRAL_VECTOR_POSE;
+  private speedDegPerS = 0;
+  private output = NEUTRAL_VECTOR_POSE;
+
+  /** The center is `storedCenter` if the first tracked sample is within 20° of it, or that sample. */
   constructor(
     private params: TuningParams,
-    private center: Center | null = null,
-  ) {}
+    private readonly storedCenter: Center | null = null,
+  ) {
+    this.motion = createMotionStages(NEUTRAL_VECTOR_POSE, 0, params);
+  }
 
+  /** Takes any sample, however damaged. `arrivalS` is on the tick clock. */
   pushSample(sample: RawFaceSample, arrivalS: number): SampleStatus {
     if (!sample.tracked) return 'untracked';
-    const values = [sample.timeS, ...sample.positionM, ...sample.rotationRad];
-    if (!values.every(Number.isFinite) || sample.timeS === this.sample?.timeS) return 'dropped';
-    if (this.sample) {
-      const stepRad = computeDistance(sample.rotationRad, this.sample.rotationRad);
-      this.speedDegPerS = stepRad / RADIANS_PER_DEGREE / Math.abs(sample.timeS - this.sample.timeS);
-    } else if (
-      !this.center ||
-      computeAngleBetweenDeg(readRotation(this.center), readRotation(sample)) > 20
-    ) {
-      this.center = createCenter(sample);
+    if (!isValidSample(sample, arrivalS)) return 'dropped';
+    const intervalS = sample.timeS - this.clock.newestTimeS;
+    const order = this.clock.registerSample(sample.timeS, arrivalS);
+    if (order === 'outOfOrder') return 'dropped';
+
+    this.center ??= createCenterStages(sample, this.storedCenter);
+    const { center, motion, params } = this;
+    const measured = center.frame.computeRelativePose(sample);
+    const gated =
+      order === 'continuous'
+        ? motion.gate.filterPose(measured, sample.timeS, intervalS, params)
+        : null;
+    if (!gated || gated.verdict === 'jumped') {
+      this.jumpToPose(measured);
+      return 'accepted';
     }
-    this.sample = sample;
-    this.arrivalS = arrivalS;
-    return 'accepted';
+
+    this.smoothed = motion.smoother.smoothPose(gated.pose, intervalS, params.smoothing);
+    motion.timeline.addPose(this.smoothed, sample.timeS);
+    center.eyeFocus.updateState(sample, intervalS);
+    const migrationDeg = computeCenterMigration(
+      this.smoothed.anglesDeg,
+      this.speedDegPerS,
+      intervalS,
+      params,
+    );
+    if (migrationDeg) center.frame.rotateBy(migrationDeg);
+    return gated.verdict === 'gated' ? 'gated' : 'accepted';
   }
 
+  /**
+   * Returns the view pose at `tickS`, as a new object. It is neutral up to the first tick after the
+   * first tracked sample, and holds its last value while samples are missing.
+   */
   computePose(tickS: number): Pose {
-    const fraction = 1 - computeDecay(Math.max(0, tickS - this.tickS), 0.04);
-    if (tickS - this.arrivalS > 0.1) this.speedDegPerS = 0;
-    if (this.sample && this.center) {
-      this.tickS = tickS;
-      const inverse = invertQuaternion(readRotation(this.center));
-      const rotation = multiplyQuaternions(inverse, readRotation(this.sample));
-      const offsetM = subtractVectors(this.sample.positionM, this.center.positionM);
-      const positionCm = scaleVector(rotateVector(inverse, offsetM), CENTIMETERS_PER_METER);
-      const headDeg = interpolateVectors(
-        this.headDeg,
-        convertQuaternionToAngles(rotation),
-        fraction,
-      );
-      const gain = computeGain(this.speedDegPerS, this.params);
-      this.viewDeg = addScaled(this.viewDeg, subtractVectors(headDeg, this.headDeg), gain);
-      this.headDeg = headDeg;
-      this.headCm = interpolateVectors(this.headCm, positionCm, fraction);
-    }
-    const { axisInvert, translationGain } = this.params;
-    const getSign = (axis: Axis) => (axisInvert[axis] ? -1 : 1);
-    return {
-      xCm: getSign('x') * translationGain * this.headCm[0],
-      yCm: getSign('y') * translationGain * this.headCm[1],
-      zCm: getSign('z') * translationGain * this.headCm[2],
-      yawDeg: getSign('yaw') * clamp(this.viewDeg[0], -179, 179),
-      pitchDeg: getSign('pitch') * clamp(this.viewDeg[1], -89, 89),
-      rollDeg: getSign('roll') * clamp(this.viewDeg[2], -179, 179),
-    };
+    const { motion, params } = this;
+    const intervalS = Math.max(0, tickS - (this.previousTickS ?? tickS));
+    this.previousTickS = tickS;
+
+    const cameraTimeS = this.clock.convertToCameraTime(tickS);
+    const head = motion.timeline.renderPose(cameraTimeS, intervalS, params.responseMs);
+    const stepDeg = subtractVectors(head.anglesDeg, this.head.anglesDeg);
+    this.speedDegPerS = motion.speedEstimator.estimateSpeed(stepDeg, intervalS);
+    this.followHead(head, this.speedDegPerS, intervalS);
+    return createClampedPose(this.blender.blendPose(this.output, intervalS));
   }
 
+  /** Applies valid `params` from the next tick. Any resulting change of the view is blended. */
   setParams(params: TuningParams): void {
     this.params = params;
+    this.blendToHead(this.head, this.speedDegPerS);
   }
 
+  /**
+   * Makes the current smoothed pose and eye look the center, and returns it. Returns null before
+   * the first tracked sample.
+   */
   recenter(transition: 'immediate' | 'blended'): Center | null {
-    if (!this.sample) return null;
-    this.center = createCenter(this.sample);
-    if (transition === 'immediate') this.headDeg = this.headCm = ZERO_VECTOR;
-    this.viewDeg = scaleVector(this.headDeg, this.params.gainMin);
-    return this.center;
+    if (!this.center) return null;
+    const { frame, eyeFocus } = this.center;
+    frame.moveTo(this.smoothed);
+    this.adaptiveGain = new AdaptiveGain();
+    this.jumpToPose(NEUTRAL_VECTOR_POSE);
+    if (transition === 'immediate') this.blender.cancelBlend();
+    return { ...frame.getCameraPose(), eyeLookBaseline: eyeFocus.captureBaseline() };
   }
 
   getTelemetry(): PipelineTelemetry {
-    const [xCm, yCm, zCm] = this.headCm;
-    const [yawDeg, pitchDeg, rollDeg] = this.headDeg;
     return {
-      headPose: { xCm, yCm, zCm, yawDeg, pitchDeg, rollDeg },
+      headPose: createClampedPose(this.head),
       speedDegPerS: this.speedDegPerS,
-      gain: computeGain(this.speedDegPerS, this.params),
-      isEyeFocused: false,
-      isReturningToCenter: false,
+      gain: this.createGainTick(this.speedDegPerS, 0).gain,
+      isEyeFocused: this.center?.eyeFocus.isFocused ?? false,
+      isReturningToCenter: this.adaptiveGain.isReturningToCenter(),
     };
+  }
+
+  private createGainTick(speedDegPerS: number, intervalS: number): GainTick {
+    const eyeFocusScale = this.center?.eyeFocus.getGainScale(this.params) ?? 1;
+    return createGainTick(speedDegPerS, eyeFocusScale, intervalS, this.params);
+  }
+
+  private followHead(head: VectorPose, speedDegPerS: number, intervalS: number): void {
+    const viewDeg = this.adaptiveGain.followHead(
+      head.anglesDeg,
+      this.createGainTick(speedDegPerS, intervalS),
+    );
+    this.head = head;
+    this.output = mapOutput(head.positionCm, viewDeg, this.params);
+  }
+
+  private blendToHead(head: VectorPose, speedDegPerS: number): void {
+    const before = this.output;
+    this.followHead(head, speedDegPerS, 0);
+    this.blender.addStep(before, this.output);
+  }
+
+  /** Restarts the motion at `pose`. The view blends there at the gain of a turn of that speed. */
+  private jumpToPose(pose: VectorPose): void {
+    this.motion = createMotionStages(pose, this.clock.newestTimeS, this.params);
+    this.smoothed = pose;
+    this.previousTickS = null;
+    this.blendToHead(pose, computeDistance(pose.anglesDeg, this.head.anglesDeg) / BLEND_DURATION_S);
   }
 }

@@ -1,11 +1,14 @@
-import { RADIANS_PER_DEGREE, ZERO_VECTOR } from './math';
+import { clamp, RADIANS_PER_DEGREE, ZERO_VECTOR } from './math';
 import { computeMinimumJerkProgress } from './minimum-jerk';
 import type { TuningParams } from './params';
 import { TrackingPipeline } from './pipeline';
-import { NEUTRAL_EYES } from './types';
+import { FRAME_INTERVAL_S } from './timing';
+import { NEUTRAL_EYES, type RawFaceSample } from './types';
 
-const FRAME_INTERVAL_S = 1 / 60;
-const SETTLE_S = 0.4;
+/** A slow turn is sampled below the camera's rate, because the Tuning screen calls this per frame. */
+const TARGET_SAMPLE_COUNT = 40;
+const MAX_INTERVAL_S = 0.1;
+const SETTLE_S = 0.2;
 
 export interface Turn {
   angleDeg: number;
@@ -15,20 +18,21 @@ export interface Turn {
 /** Returns the settled view yaw magnitude after a noise-free minimum-jerk turn from center. */
 export function simulateTurn(params: TuningParams, { angleDeg, durationS }: Turn): number {
   const pipeline = new TrackingPipeline(params);
+  const intervalS = clamp(durationS / TARGET_SAMPLE_COUNT, FRAME_INTERVAL_S, MAX_INTERVAL_S);
+  const sample: RawFaceSample = {
+    ...NEUTRAL_EYES,
+    timeS: 0,
+    positionM: ZERO_VECTOR,
+    rotationRad: ZERO_VECTOR,
+    tracked: true,
+  };
+
   let viewYawDeg = 0;
-  for (let timeS = 0; timeS < durationS + SETTLE_S; timeS += FRAME_INTERVAL_S) {
-    const yawRad = angleDeg * RADIANS_PER_DEGREE * computeMinimumJerkProgress(timeS / durationS);
-    pipeline.pushSample(
-      {
-        ...NEUTRAL_EYES,
-        timeS,
-        positionM: ZERO_VECTOR,
-        rotationRad: [yawRad, 0, 0],
-        tracked: true,
-      },
-      timeS,
-    );
-    viewYawDeg = pipeline.computePose(timeS).yawDeg;
+  for (; sample.timeS < durationS + SETTLE_S; sample.timeS += intervalS) {
+    const yawDeg = angleDeg * computeMinimumJerkProgress(sample.timeS / durationS);
+    sample.rotationRad = [yawDeg * RADIANS_PER_DEGREE, 0, 0];
+    pipeline.pushSample(sample, sample.timeS);
+    viewYawDeg = pipeline.computePose(sample.timeS).yawDeg;
   }
   return Math.abs(viewYawDeg);
 }

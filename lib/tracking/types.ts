@@ -68,12 +68,22 @@ export const NEUTRAL_POSE: Readonly<Pose> = {
   rollDeg: 0,
 };
 
+/** A `Pose` in the form that the pipeline's stages pass to each other. */
+export interface VectorPose {
+  /** `[x, y, z]` */
+  readonly positionCm: Vector3;
+  /** `[yaw, pitch, roll]` */
+  readonly anglesDeg: Vector3;
+}
+
+/** `[left horizontal, left vertical, right horizontal, right vertical]`, each from -1 to 1. */
+export type EyeLook = readonly [number, number, number, number];
+
 /** The raw pose and eye look that count as straight ahead. */
 export interface Center {
   positionM: Vector3;
   rotationRad: Vector3;
-  /** `[left horizontal, left vertical, right horizontal, right vertical]`, each from -1 to 1. */
-  eyeLookBaseline: readonly [number, number, number, number];
+  eyeLookBaseline: EyeLook;
 }
 
 /** The pipeline's internal values at the latest tick, for display. */

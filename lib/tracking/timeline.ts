@@ -1,0 +1,104 @@
+import {
+  createNextKeyframe,
+  createRestKeyframe,
+  extrapolateKeyframe,
+  interpolatePosition,
+  interpolateRotation,
+  type Keyframe,
+  type KeyframeInterpolator,
+} from './keyframe';
+import {
+  addScaled,
+  computeDecay,
+  computeRamp,
+  interpolate,
+  subtractVectors,
+  ZERO_VECTOR,
+} from './math';
+import { FRAME_INTERVAL_S, PARAM_RAMP_S } from './timing';
+import type { Vector3, VectorPose } from './types';
+
+/** The time over which a prediction error is removed. Empirical: longer is smoother, and lags. */
+const CORRECTION_S = 0.018;
+
+/** A continuous curve through the samples of one vector. */
+class VectorTimeline {
+  private previous: Keyframe;
+  private newest: Keyframe;
+  /** The prediction error that the newest keyframe revealed; null until the next tick. */
+  private error: Vector3 | null = ZERO_VECTOR;
+  private errorAgeS = 0;
+
+  constructor(
+    private rendered: Vector3,
+    timeS: number,
+    private readonly interpolateKeyframes: KeyframeInterpolator,
+  ) {
+    this.previous = this.newest = createRestKeyframe(rendered, timeS);
+  }
+
+  addValue(value: Vector3, timeS: number): void {
+    this.previous = this.newest;
+    this.newest = createNextKeyframe(this.previous, value, timeS);
+    this.error = null;
+    this.errorAgeS = 0;
+  }
+
+  renderValue(timeS: number, intervalS: number): Vector3 {
+    this.error ??= subtractVectors(this.rendered, this.evaluateCurve(timeS - intervalS));
+    this.errorAgeS += intervalS;
+    const errorWeight = 1 - computeRamp(this.errorAgeS, 0, CORRECTION_S);
+    this.rendered = addScaled(this.evaluateCurve(timeS), this.error, errorWeight);
+    return this.rendered;
+  }
+
+  private evaluateCurve(timeS: number): Vector3 {
+    const { previous, newest } = this;
+    if (timeS >= newest.timeS) return extrapolateKeyframe(newest, timeS);
+    if (timeS <= previous.timeS) return previous.value;
+    return this.interpolateKeyframes(
+      previous,
+      newest,
+      computeRamp(timeS, previous.timeS, newest.timeS),
+    );
+  }
+}
+
+/**
+ * Rebuilds the pose at the send rate. It renders one 60 Hz frame behind the samples, plus
+ * `responseMs`: 0 interpolates between samples, and the default predicts the present. A new sample
+ * changes the curve; the difference is spread evenly over about one frame.
+ */
+export class PoseTimeline {
+  private readonly position: VectorTimeline;
+  private readonly rotation: VectorTimeline;
+
+  constructor(
+    pose: VectorPose,
+    timeS: number,
+    private responseMs: number,
+  ) {
+    this.position = new VectorTimeline(pose.positionCm, timeS, interpolatePosition);
+    this.rotation = new VectorTimeline(pose.anglesDeg, timeS, interpolateRotation);
+  }
+
+  /** `timeS` is on the camera clock, and later than that of the previous pose. */
+  addPose(pose: VectorPose, timeS: number): void {
+    this.position.addValue(pose.positionCm, timeS);
+    this.rotation.addValue(pose.anglesDeg, timeS);
+  }
+
+  /** `timeS` is the tick's time on the camera clock; `intervalS` is the time since the last tick. */
+  renderPose(timeS: number, intervalS: number, responseMs: number): VectorPose {
+    this.responseMs = interpolate(
+      responseMs,
+      this.responseMs,
+      computeDecay(intervalS, PARAM_RAMP_S),
+    );
+    const renderTimeS = timeS - FRAME_INTERVAL_S + this.responseMs / 1000;
+    return {
+      positionCm: this.position.renderValue(renderTimeS, intervalS),
+      anglesDeg: this.rotation.renderValue(renderTimeS, intervalS),
+    };
+  }
+}
