@@ -29,7 +29,7 @@ export interface StandInHead {
   sweepAt: (speedDegPerS: number) => void;
   /** Sets the pose that the `pointer` mode follows. */
   setPointerTarget: (pose: Partial<Pose>) => void;
-  /** Sets what the `trace` mode loops. Without a trace, that mode has no face in view. */
+  /** Sets what the `trace` mode loops. Without a trace, that mode returns the head to neutral. */
   setTrace: (trace: NamedTrace) => void;
   getTrace: () => NamedTrace | null;
   /** Null unless the script is playing. */
@@ -63,9 +63,13 @@ export function createStandInHead(
     store.setState({ headMode: 'manual' });
   }
 
-  function startTrace(onSample: FaceListener['onSample'], stillS: number): Unsubscribe {
+  function startTrace(
+    { rows }: Trace,
+    onSample: FaceListener['onSample'],
+    stillS: number,
+  ): Unsubscribe {
     const startS = frameClock.getTimeS();
-    const takeSamples = createTracePlayer(trace?.rows ?? [], stillS);
+    const takeSamples = createTracePlayer(rows, stillS);
     return frameClock.start(TRACE_POLL_RATE_HZ, (timeS) => {
       for (const sample of takeSamples(timeS - startS)) {
         onSample({ ...sample, timeS: startS + sample.timeS });
@@ -78,7 +82,10 @@ export function createStandInHead(
     script = headMode === 'script' ? createHeadScript(getPose(), stillS) : null;
     if (script) setMotion(script.motion);
     if (headMode === 'pointer') setMotion(createFollower(getPose(), () => pointerTarget));
-    if (headMode === 'trace') return startTrace(onSample, stillS);
+    if (headMode === 'trace') {
+      setMotion(createFollower(getPose(), () => NEUTRAL_POSE));
+      if (trace) return startTrace(trace, onSample, stillS);
+    }
 
     return frameClock.start(CAMERA_RATE_HZ, (timeS) => {
       const { hasCameraNoise, areEyesFocused } = store.getState();

@@ -10,18 +10,20 @@ import { PcView } from '@/dev/pc-view/pc-view';
 /** Everything on the page but the app. It scrolls only where it does not fit. */
 export function DevPanel({ onClose }: { onClose?: () => void }) {
   return (
-    <ScrollView testID="dev-panel" className="flex-1" contentContainerClassName="grow gap-3">
+    <View testID="dev-panel" className="flex-1 gap-3">
       <View className="flex-row items-start gap-2">
         <PageHeader />
         {onClose && <IconButton label="Back to the app" icon="close" onPress={onClose} />}
       </View>
-      <PcView>
-        <PointerPad />
-      </PcView>
-      <View className="flex-row flex-wrap gap-3">
-        <HeadControls />
-        <PhoneControls />
-      </View>
-    </ScrollView>
+      <ScrollView className="flex-1" contentContainerClassName="grow gap-3">
+        <PcView>
+          <PointerPad />
+        </PcView>
+        <View className="flex-row flex-wrap gap-3">
+          <HeadControls />
+          <PhoneControls />
+        </View>
+      </ScrollView>
+    </View>
   );
 }

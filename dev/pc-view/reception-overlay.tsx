@@ -44,7 +44,7 @@ function explainSilence({ listener, pose }: Reception): InfoRowProps {
         symbol: 'access-point',
         title: 'Waiting for packets',
         detail:
-          'This view stands in for opentrack and a game. Step through the app’s introduction, save this address, and press Start.',
+          'This view stands in for opentrack and a game. Save this address on the app’s Connection screen, then press Start.',
       };
 }
 

@@ -1,9 +1,9 @@
-import type { ChildProcess } from 'node:child_process';
 import { createInterface } from 'node:readline';
 
 import { retry } from 'es-toolkit';
 import getPort from 'get-port';
 import { createProxyServer, proxyUpgrade } from 'httpxy';
+import killTree from 'tree-kill';
 
 import { spawnTool } from '@/dev/server/build-tools';
 import type { Upstream } from '@/dev/server/host-server';
@@ -13,7 +13,10 @@ const METRO_HOST = 'localhost';
 const POLL_INTERVAL_MS = 250;
 
 export interface Metro extends Upstream {
-  child: ChildProcess;
+  /** Resolves to the exit code, or to null if a signal ended Metro. */
+  waitForExit: () => Promise<number | null>;
+  /** Ends Metro and its own child processes. */
+  stop: () => void;
   /** Resolves once Metro has answered a request for the page's bundle, even with a build error. */
   waitForBundle: () => Promise<void>;
 }
@@ -37,7 +40,10 @@ export async function startMetro(): Promise<Metro> {
   }
 
   return {
-    child,
+    waitForExit: () => new Promise((resolve) => child.on('exit', resolve)),
+    stop: () => {
+      if (child.pid !== undefined) killTree(child.pid);
+    },
     waitForBundle: async () => {
       const response = await retry(() => fetch(url + DEV_BUNDLE_PATH), { delay: POLL_INTERVAL_MS });
       await response.arrayBuffer();

@@ -4,13 +4,12 @@ import path from 'node:path';
 
 import { context } from 'esbuild';
 import getPort, { portNumbers } from 'get-port';
-import killTree from 'tree-kill';
 import { z } from 'zod';
 
 import { WORKERS_PATH } from '@/dev/protocol';
 import { getWorkerBuildOptions } from '@/dev/server/build-tools';
 import { startHostServer } from '@/dev/server/host-server';
-import { startMetro } from '@/dev/server/metro';
+import { startMetro, type Metro } from '@/dev/server/metro';
 import { LOOPBACK_HOST, PROJECT_DIRECTORY, PUBLIC_DIRECTORY } from '@/dev/server/settings';
 import { UdpListener } from '@/dev/server/udp-listener';
 import { DEFAULT_PORT } from '@/lib/connection/target';
@@ -19,18 +18,7 @@ import { DEFAULT_PORT } from '@/lib/connection/target';
 const PAGE_PORTS = portNumbers(8240, 8249);
 const WORKERS_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist/workers');
 
-async function startDevHost(relayHost: string): Promise<void> {
-  console.log('Bundling Owlturn. The first run takes about half a minute.');
-  const metro = await startMetro();
-
-  // This process lives exactly as long as Metro, which has child processes of its own.
-  metro.child.on('exit', (exitCode) => process.exit(exitCode));
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => {
-      if (metro.child.pid !== undefined) killTree(metro.child.pid);
-    });
-  }
-
+async function servePage(metro: Metro, relayHost: string): Promise<void> {
   const workerBuild = await context(getWorkerBuildOptions(WORKERS_DIRECTORY));
   await Promise.all([workerBuild.watch(), metro.waitForBundle()]);
 
@@ -52,9 +40,25 @@ async function startDevHost(relayHost: string): Promise<void> {
   }
 }
 
+/** This process lives exactly as long as Metro, so neither is left behind. */
+async function runDevHost(relayHost: string): Promise<void> {
+  console.log('Bundling Owlturn. The first run can take a minute.');
+  const metro = await startMetro();
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, metro.stop);
+
+  servePage(metro, relayHost).catch((error: unknown) => {
+    console.error(error);
+    process.exitCode = 1;
+    metro.stop();
+  });
+
+  const metroExitCode = await metro.waitForExit();
+  process.exit(process.exitCode ?? metroExitCode);
+}
+
 const relayHost = process.env.DEV_UDP_HOST || LOOPBACK_HOST;
 if (z.ipv4().safeParse(relayHost).success) {
-  void startDevHost(relayHost);
+  void runDevHost(relayHost);
 } else {
   console.error(`DEV_UDP_HOST must be a dotted IPv4 address, but is "${relayHost}".`);
   process.exitCode = 1;

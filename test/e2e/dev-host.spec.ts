@@ -13,7 +13,8 @@ const getPcView = (page: Page) => page.getByRole('region', { name: 'PC view' });
 const getPhoneScreen = (page: Page) => page.getByTestId('phone-screen');
 
 async function readPcValue(page: Page, field: string): Promise<number> {
-  return parseFloat(await page.getByTestId(`pc-${field}`).innerText());
+  const text = await page.getByTestId(`pc-${field}`).innerText();
+  return parseFloat(text.replace('−', '-'));
 }
 
 async function chooseTrace(page: Page, name: string, lines: string[]): Promise<void> {
@@ -162,11 +163,11 @@ test.describe('in a wide window', () => {
   test('the panel needs no scrolling and passes axe', async ({ page }) => {
     await page.goto('/');
     await expect(getPcView(page)).toContainText('Waiting for packets');
-    const panel = page.getByTestId('dev-panel');
+    const lastCard = page.getByRole('region', { name: 'Stand-in phone' });
 
     for (const viewport of [WIDE_VIEWPORT, { width: 1024, height: 768 }]) {
       await page.setViewportSize(viewport);
-      expect(await panel.evaluate((node) => node.scrollHeight - node.clientHeight)).toBe(0);
+      await expect(lastCard).toBeInViewport({ ratio: 1 });
     }
     for (const name of ['Script', 'Pointer', 'Trace']) {
       await page.getByRole('radio', { name }).click();
