@@ -1,12 +1,12 @@
 import type { EyeCoefficients } from '@/lib/tracking/types';
 
 /**
- * Free eyes alternate between two looks, either of which a recenter may take as the baseline. The
- * amplitude puts focused eyes (0) within the focus threshold of both, and the two looks beyond it
- * from each other. Each look is shorter than the time that focus requires.
+ * Free eyes alternate between two opposite looks, each far enough from 0 to end focus. They do so
+ * quickly enough that the filtered look, which a recenter takes as the baseline, stays within the
+ * focus threshold of focused eyes (0).
  */
-const LOOK_AMPLITUDE = 0.14;
-const LOOK_DURATION_S = 0.1;
+const LOOK_AMPLITUDE = 0.22;
+const LOOK_DURATION_S = 0.05;
 
 const LOOKS: readonly Partial<EyeCoefficients>[] = [
   {

@@ -19,9 +19,9 @@ interface Target {
 export const TARGETS: readonly Target[] = [
   { name: 'Lead', bearingDeg: 10, elevationDeg: 4, color: PALETTE.success },
   { name: 'Drone', bearingDeg: -9, elevationDeg: 7, color: PALETTE.warning },
-  { name: 'Wingman', bearingDeg: -60, elevationDeg: 5, color: PALETTE.success },
-  { name: 'Tanker', bearingDeg: 85, elevationDeg: 3, color: PALETTE.success },
-  { name: 'Bandit', bearingDeg: -155, elevationDeg: 9, color: PALETTE.error },
+  { name: 'Wingman', bearingDeg: -65, elevationDeg: 5, color: PALETTE.success },
+  { name: 'Tanker', bearingDeg: 89, elevationDeg: 3, color: PALETTE.success },
+  { name: 'Bandit', bearingDeg: -160, elevationDeg: 8, color: PALETTE.error },
   { name: 'Scout', bearingDeg: 26, elevationDeg: 8, color: PALETTE.warning },
   { name: 'Transport', bearingDeg: -108, elevationDeg: 10, color: PALETTE.warning },
   { name: 'Bandit', bearingDeg: 138, elevationDeg: 7, color: PALETTE.error },
