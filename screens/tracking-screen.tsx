@@ -13,16 +13,10 @@ import { SessionButtons } from '@/components/tracking/session-buttons';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 
+/** In landscape the dial and the axis bars move to a second column. */
 export function TrackingScreen() {
   const target = useAppStore('target', ({ value }) => value);
   const { isLandscape, onLayout } = useLayoutSize();
-  const readouts = (
-    <>
-      <GainCard />
-      <RateTiles />
-      <AxisBars />
-    </>
-  );
 
   return (
     <ScreenFrame>
@@ -37,14 +31,19 @@ export function TrackingScreen() {
                 <PresetSwitcher />
               </ScreenHeader>
               <SessionBanner />
-              {!isLandscape && readouts}
+              {!isLandscape && <GainCard />}
+              <RateTiles />
+              {!isLandscape && <AxisBars />}
             </RecenterArea>
           </ScrollColumn>
           <SessionButtons />
         </View>
         {isLandscape && (
           <ScrollColumn className="flex-1" contentContainerClassName="p-0">
-            <RecenterArea className="grow gap-3 py-3 pr-4">{readouts}</RecenterArea>
+            <RecenterArea className="grow gap-3 py-3 pr-4">
+              <GainCard />
+              <AxisBars />
+            </RecenterArea>
           </ScrollColumn>
         )}
       </View>

@@ -26,7 +26,7 @@ export function TuningScreen() {
           contentContainerClassName="gap-1"
           stickyHeaderIndices={[CHART_CHILD_INDEX]}
         >
-          <ScreenHeader title="Tuning" subtitle="Changes apply live and save by themselves.">
+          <ScreenHeader title="Tuning" subtitle="Changes apply and save as you go.">
             <PresetSwitcher />
           </ScreenHeader>
           <View>

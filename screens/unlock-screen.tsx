@@ -55,16 +55,16 @@ export function UnlockScreen() {
         </Text>
       </View>
       <ScrollColumn contentContainerClassName="justify-center gap-5">
-        <View className="items-center gap-1.5">
-          <OwlMark sizePt={96} />
-          <Text className="pt-2 text-center font-bold text-hero">Make it move like you do</Text>
-          <Text className="text-center text-subdued">
-            One purchase, yours to keep. No subscription.
-          </Text>
+        <View className="flex-row flex-wrap items-center gap-5">
+          <View className="grow basis-52 items-center gap-1.5">
+            <OwlMark sizePt={80} />
+            <Text className="pt-2 text-center font-bold text-hero">Make it move like you do</Text>
+            <Text className="text-center text-subdued">One purchase. No subscription.</Text>
+          </View>
+          <Card className="shrink grow basis-96 gap-4">
+            <InfoRows rows={BENEFITS} />
+          </Card>
         </View>
-        <Card className="gap-4">
-          <InfoRows rows={BENEFITS} />
-        </Card>
         <Text className="text-center text-caption text-muted">
           Tracking, the gain range, smoothing, recenter assist and presets are always free.
         </Text>

@@ -19,12 +19,12 @@ test.each([
 
 test('the curve passes through both corners and the midpoint between them', () => {
   // One point per deg/s, and 10 points per unit of gain.
-  const scale = createChartScale({ left: 0, right: 120, top: 0, bottom: 44 }, selectSpeedAxis(80));
+  const scale = createChartScale({ left: 0, right: 120, top: 0, bottom: 45 }, selectSpeedAxis(80));
   const path = createCurvePath(
     { gainMin: 1, gainMax: 3, speedLow: 20, speedHigh: 80, gainCurve: 'smoothstep' },
     scale,
   );
-  expect(path).toMatch(/^M0.0 34.0L20.0 34.0L.*L50.0 24.0L.*L80.0 14.0L120.0 14.0$/);
+  expect(path).toMatch(/^M0.0 35.0L20.0 35.0L.*L50.0 25.0L.*L80.0 15.0L120.0 15.0$/);
 });
 
 test('any sequence of drags leaves the parameters valid', () => {

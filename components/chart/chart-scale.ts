@@ -4,7 +4,7 @@ import { computeGain, type GainCurveParams } from '@/lib/tracking/gain-curve';
 import { PARAM_DEFINITIONS } from '@/lib/tracking/params';
 
 /** The gain axis is fixed, with room above the highest gain for a handle. */
-const MAX_AXIS_GAIN = PARAM_DEFINITIONS.gainMax.max + 0.4;
+const MAX_AXIS_GAIN = PARAM_DEFINITIONS.gainMax.max + 0.5;
 export const GAIN_TICKS = range(0, PARAM_DEFINITIONS.gainMax.max + 1);
 
 export interface SpeedAxis {

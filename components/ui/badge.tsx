@@ -14,9 +14,14 @@ export interface BadgeProps {
 export function Badge({ label, tone = 'subdued', icon }: BadgeProps) {
   const { tint, text } = TONE_CLASSES[tone];
   return (
-    <View className={mergeClasses('flex-row items-center gap-1 rounded-badge px-2 py-[3px]', tint)}>
+    <View
+      className={mergeClasses(
+        'max-w-full shrink flex-row items-center gap-1 rounded-badge px-2 py-[3px]',
+        tint,
+      )}
+    >
       {icon && <Icon name={icon} color={tone} sizePt={14} />}
-      <Text className={mergeClasses('font-semibold text-caption', text)}>{label}</Text>
+      <Text className={mergeClasses('shrink font-semibold text-caption', text)}>{label}</Text>
     </View>
   );
 }
