@@ -1,9 +1,8 @@
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/card';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
-import { CardTitle } from '@/dev/page/card-title';
+import { ControlCard } from '@/dev/page/control-card';
 import { ScriptProgress } from '@/dev/page/script-progress';
 import { useStandIns, useSwitch } from '@/dev/page/stand-in-context';
 import { SwitchChip } from '@/dev/page/switch-controls';
@@ -25,15 +24,12 @@ export function HeadControls() {
   const headMode = useSwitch('headMode');
 
   return (
-    <Card
-      role="region"
-      aria-label="Stand-in head"
-      className="shrink grow-[3] basis-[230px] gap-2 p-3"
+    <ControlCard
+      icon="head-outline"
+      title="Stand-in head"
+      className="basis-[230px]"
+      accessory={<Text className="text-caption text-muted">Simulated</Text>}
     >
-      <View className="flex-row items-center justify-between">
-        <CardTitle icon="head-outline" title="Stand-in head" />
-        <Text className="text-caption text-muted">Simulated</Text>
-      </View>
       <SegmentedControl
         label="What moves the head"
         options={MODE_OPTIONS}
@@ -57,6 +53,6 @@ export function HeadControls() {
           </div>
         </>
       )}
-    </Card>
+    </ControlCard>
   );
 }

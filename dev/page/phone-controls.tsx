@@ -1,9 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { CardTitle } from '@/dev/page/card-title';
+import { ControlCard } from '@/dev/page/control-card';
 import { SwitchChip, SwitchSelect } from '@/dev/page/switch-controls';
 
 function restartApp(): void {
@@ -18,13 +16,11 @@ async function clearStorage(): Promise<void> {
 
 export function PhoneControls() {
   return (
-    <Card
-      role="region"
-      aria-label="Stand-in phone"
-      className="shrink grow-[3] basis-[360px] gap-2.5 p-3"
-    >
-      <View className="flex-row items-center justify-between">
-        <CardTitle icon="cellphone-cog" title="Stand-in phone" />
+    <ControlCard
+      icon="cellphone-cog"
+      title="Stand-in phone"
+      className="basis-[360px]"
+      accessory={
         <Button
           label="Clear storage"
           icon="delete-outline"
@@ -33,7 +29,8 @@ export function PhoneControls() {
           className="-my-2.5 px-0"
           onPress={() => void clearStorage()}
         />
-      </View>
+      }
+    >
       <div className="grid grid-cols-2 gap-2 min-[380px]:grid-cols-3">
         <SwitchChip name="isCameraCovered" label="Cover camera" />
         <SwitchChip name="isCameraDenied" label="Deny camera" />
@@ -74,6 +71,6 @@ export function PhoneControls() {
           optionLabels={{ none: 'No record', purchased: 'Purchased', revoked: 'Refunded' }}
         />
       </div>
-    </Card>
+    </ControlCard>
   );
 }
