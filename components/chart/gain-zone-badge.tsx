@@ -1,6 +1,6 @@
 import { Badge } from '@/components/ui/badge';
 import { useAppStore } from '@/hooks/use-app-store';
-import { useLiveStats } from '@/hooks/use-live-stats';
+import { useLiveStats } from '@/hooks/use-focused-store';
 
 import { getGainZone, type GainZone } from './gain-zones';
 

@@ -2,7 +2,7 @@ import { memo, useMemo } from 'react';
 import { Path } from 'react-native-svg';
 
 import { COLORS } from '@/constants/theme';
-import { useLiveStats } from '@/hooks/use-live-stats';
+import { useLiveStats } from '@/hooks/use-focused-store';
 
 import { createLinePath, type ChartScale } from './chart-scale';
 import { computeSpeedHistogram } from './speed-histogram';

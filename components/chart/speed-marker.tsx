@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Circle, Line } from 'react-native-svg';
 
 import { COLORS } from '@/constants/theme';
-import { useLiveStats } from '@/hooks/use-live-stats';
+import { useLiveStats } from '@/hooks/use-focused-store';
 
 import type { ChartScale } from './chart-scale';
 

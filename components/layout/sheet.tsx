@@ -1,15 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/ui/text';
 
 import { ScreenFooter } from './screen-footer';
+import { ScrollColumn } from './scroll-column';
+
+/** On iOS, a scroll view that may grow would stretch its sheet to the full height. */
+export function SheetColumn(props: ScrollViewProps) {
+  return <ScrollColumn className="grow-0" {...props} />;
+}
 
 interface SheetProps {
   title: string;
-  /** A ScrollColumn or a list. */
+  /** A SheetColumn, or a list with the class `grow-0`. */
   children: ReactNode;
   /** Buttons, one of which closes the sheet. */
   footer: ReactNode;

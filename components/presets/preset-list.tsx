@@ -5,10 +5,13 @@ import { COLUMN_CLASSES } from '@/components/layout/scroll-column';
 import { IconButton } from '@/components/ui/icon-button';
 import { mergeClasses } from '@/components/ui/merge-classes';
 import { useAppStore, useServices } from '@/hooks/use-app-store';
+import { useFocusedStore } from '@/hooks/use-focused-store';
 import { formatGain } from '@/lib/format';
 import type { Preset } from '@/lib/presets/preset-library';
 
 import { PresetOption } from './preset-option';
+
+const RENDERED_SCREEN_COUNT = 5;
 
 interface RowCallbacks {
   onActivated?: () => void;
@@ -52,12 +55,14 @@ const PresetRow = memo(function PresetRow({
   );
 });
 
-export function PresetList({
-  header,
-  footer,
-  ...callbacks
-}: RowCallbacks & { header?: ReactElement; footer?: ReactElement }) {
-  const presets = useAppStore('presets', (state) => state.presets);
+interface PresetListProps extends RowCallbacks {
+  header?: ReactElement;
+  footer?: ReactElement;
+  className?: string;
+}
+
+export function PresetList({ header, footer, className, ...callbacks }: PresetListProps) {
+  const presets = useFocusedStore('presets', (state) => state.presets);
   return (
     <FlatList
       data={presets}
@@ -65,6 +70,8 @@ export function PresetList({
       renderItem={({ item }) => <PresetRow preset={item} {...callbacks} />}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
+      windowSize={RENDERED_SCREEN_COUNT}
+      className={className}
       contentContainerClassName={mergeClasses(COLUMN_CLASSES, 'gap-2.5 pb-4')}
     />
   );

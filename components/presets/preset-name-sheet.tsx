@@ -5,8 +5,7 @@ import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { CloseButton } from '@/components/layout/close-button';
-import { ScrollColumn } from '@/components/layout/scroll-column';
-import { Sheet } from '@/components/layout/sheet';
+import { Sheet, SheetColumn } from '@/components/layout/sheet';
 import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
 import { presetNameSchema } from '@/lib/presets/preset-name';
@@ -66,7 +65,7 @@ export function PresetNameSheet({
         </>
       }
     >
-      <ScrollColumn>
+      <SheetColumn>
         <TextField
           label="Name"
           value={value}
@@ -78,7 +77,7 @@ export function PresetNameSheet({
           onSubmitEditing={children === undefined ? () => void submitForm() : undefined}
         />
         {children}
-      </ScrollColumn>
+      </SheetColumn>
     </Sheet>
   );
 }

@@ -5,7 +5,7 @@ import Svg, { Line, Rect } from 'react-native-svg';
 import { Card } from '@/components/ui/card';
 import { LabelText } from '@/components/ui/text';
 import { AXIS_COLORS, COLORS } from '@/constants/theme';
-import { useLiveStats } from '@/hooks/use-live-stats';
+import { useLiveStats } from '@/hooks/use-focused-store';
 import { formatNumber } from '@/lib/format';
 import { AXES, type Axis, type Pose } from '@/lib/tracking/types';
 

@@ -5,7 +5,7 @@ import Animated from 'react-native-reanimated';
 import Svg, { Circle, Defs, Ellipse, Line, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { COLORS } from '@/constants/theme';
-import { useLiveStats } from '@/hooks/use-live-stats';
+import { useLiveStats } from '@/hooks/use-focused-store';
 
 const VIEW_BOX = '-100 -100 200 200';
 /** Slightly longer than the interval between snapshots, so that the rotation is continuous. */

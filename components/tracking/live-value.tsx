@@ -1,6 +1,6 @@
 import { mergeClasses } from '@/components/ui/merge-classes';
 import { ValueText } from '@/components/ui/text';
-import { useLiveStats } from '@/hooks/use-live-stats';
+import { useLiveStats } from '@/hooks/use-focused-store';
 import { NO_VALUE } from '@/lib/format';
 import type { LiveStats } from '@/lib/session/live-stats-store';
 

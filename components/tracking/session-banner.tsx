@@ -3,8 +3,9 @@ import { useShallow } from 'zustand/shallow';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
 import { useAppStore, useServices } from '@/hooks/use-app-store';
-import { useLiveStats } from '@/hooks/use-live-stats';
+import { useLiveStats } from '@/hooks/use-focused-store';
 
 import { describeSession } from './session-notices';
 
@@ -20,6 +21,8 @@ export function SessionBanner() {
     ),
   );
 
+  const lastError = useLiveStats(({ stats }) => stats?.lastError ?? null);
+
   const buttons = {
     openSettings: { label: 'Open Settings', onPress: () => void links.openSettings() },
     openConnection: {
@@ -32,6 +35,9 @@ export function SessionBanner() {
   return (
     <Notice testID="session-banner" {...content}>
       {action && <Button variant="secondary" size="small" {...buttons[action]} />}
+      {lastError !== null && (
+        <Text className="text-center text-caption text-muted">Last error: {lastError}</Text>
+      )}
     </Notice>
   );
 }

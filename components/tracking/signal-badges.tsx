@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Badge, type BadgeProps } from '@/components/ui/badge';
 import { LabelText } from '@/components/ui/text';
-import { useLiveStats } from '@/hooks/use-live-stats';
+import { useLiveStats } from '@/hooks/use-focused-store';
 import { NO_VALUE } from '@/lib/format';
 import { assessConfidence } from '@/lib/session/confidence';
 import type { LiveStats } from '@/lib/session/live-stats-store';

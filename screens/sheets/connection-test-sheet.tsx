@@ -4,8 +4,7 @@ import { useEffect, useState } from 'react';
 import { TestNotice } from '@/components/connection/test-notice';
 import { NO_MOVEMENT_CAUSES } from '@/components/help/help-content';
 import { CloseButton } from '@/components/layout/close-button';
-import { ScrollColumn } from '@/components/layout/scroll-column';
-import { Sheet } from '@/components/layout/sheet';
+import { Sheet, SheetColumn } from '@/components/layout/sheet';
 import { Button } from '@/components/ui/button';
 import { InfoRows } from '@/components/ui/info-row';
 import { useAppStore } from '@/hooks/use-app-store';
@@ -60,9 +59,9 @@ export function ConnectionTestSheet({
       title={showsCauses ? 'Check these on your PC' : `Test ${target.host}:${target.port}`}
       footer={footer}
     >
-      <ScrollColumn contentContainerClassName="gap-4">
+      <SheetColumn contentContainerClassName="gap-4">
         {showsCauses ? <InfoRows rows={NO_MOVEMENT_CAUSES} /> : <TestNotice test={test} />}
-      </ScrollColumn>
+      </SheetColumn>
     </Sheet>
   );
 }

@@ -2,8 +2,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useState } from 'react';
 
 import { CloseButton } from '@/components/layout/close-button';
-import { ScrollColumn } from '@/components/layout/scroll-column';
-import { Sheet } from '@/components/layout/sheet';
+import { Sheet, SheetColumn } from '@/components/layout/sheet';
 import { PresetNameSheet } from '@/components/presets/preset-name-sheet';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
@@ -60,7 +59,7 @@ export function PresetActionsSheet({ route }: StaticScreenProps<{ id: string; na
 
   return (
     <Sheet title={name} footer={<CloseButton />}>
-      <ScrollColumn contentContainerClassName="gap-2">
+      <SheetColumn contentContainerClassName="gap-2">
         <Button label="Rename" icon="pencil" variant="tinted" onPress={() => setStep('rename')} />
         <Button
           label="Duplicate"
@@ -80,7 +79,7 @@ export function PresetActionsSheet({ route }: StaticScreenProps<{ id: string; na
             Your last preset can’t be deleted.
           </Text>
         )}
-      </ScrollColumn>
+      </SheetColumn>
     </Sheet>
   );
 }

@@ -8,7 +8,7 @@ export function SwitchPresetSheet() {
   const navigation = useNavigation();
   return (
     <Sheet title="Switch preset" footer={<CloseButton />}>
-      <PresetList onActivated={() => navigation.goBack()} />
+      <PresetList className="grow-0" onActivated={() => navigation.goBack()} />
     </Sheet>
   );
 }
