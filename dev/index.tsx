@@ -4,7 +4,6 @@ import '@expo/metro-runtime';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
-import { setStringAsync } from 'expo-clipboard';
 
 import { App } from '@/app';
 import { persistSwitches } from '@/dev/browser/persist-switches';
@@ -15,6 +14,7 @@ import { DevPage } from '@/dev/page/dev-page';
 import { SUPPORT_PATH } from '@/dev/protocol';
 import { createStandInServices } from '@/dev/stand-ins/services';
 import { createSwitchesStore } from '@/dev/stand-ins/switches-store';
+import { clipboard } from '@/lib/platform/clipboard';
 import type { Services } from '@/lib/services';
 
 const switchesStore = createSwitchesStore(window.initialSwitches);
@@ -33,11 +33,7 @@ const services: Services = {
   }),
   tickSource: createWorkerTickSource(),
   storage: AsyncStorage,
-  clipboard: {
-    copyText: async (text) => {
-      await setStringAsync(text);
-    },
-  },
+  clipboard,
   supportUrl: location.origin + SUPPORT_PATH,
 };
 

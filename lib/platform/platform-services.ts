@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { Camera } from 'expo-camera';
-import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import * as KeepAwake from 'expo-keep-awake';
@@ -17,6 +16,7 @@ import { createAppLifecycle } from './app-lifecycle';
 import { createBilling } from './billing';
 import { buildSettingsSchema } from './build-settings';
 import { createCameraPermission } from './camera-permission';
+import { clipboard } from './clipboard';
 import { createFaceSource } from './face-source';
 import { haptics } from './haptics';
 import { links } from './links';
@@ -40,11 +40,7 @@ export function createPlatformServices(): Services {
     appLifecycle: createAppLifecycle(AppState),
     storage: AsyncStorage,
     links,
-    clipboard: {
-      copyText: async (text) => {
-        await setStringAsync(text);
-      },
-    },
+    clipboard,
     haptics,
     wakeLock: createWakeLock(KeepAwake),
     createUuid: randomUUID,
