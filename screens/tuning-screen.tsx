@@ -11,7 +11,7 @@ import { useLayoutSize } from '@/hooks/use-layout-size';
 import { PARAM_GROUPS } from '@/lib/tracking/params';
 
 /** Below this height the chart shrinks, to leave room for the sliders. */
-const COMPACT_HEIGHT_PT = 620;
+const COMPACT_HEIGHT_PT = 540;
 const CHART_CHILD_INDEX = 1;
 
 /** The chart stays in view: pinned above the controls in portrait, beside them in landscape. */

@@ -6,7 +6,7 @@ const BLUR_RADIUS = (BLUR_KERNEL.length - 1) / 2;
 
 /**
  * Returns heights from 0 to 1, evenly spaced from speed 0 to `maxDegPerS`; the last bin takes all
- * higher speeds. Counts are on a log scale, or the time at rest would hide every turn.
+ * higher speeds. The scale is compressed, or the time at rest would hide every turn.
  */
 export function computeSpeedHistogram(
   history: readonly SpeedSample[],
@@ -27,5 +27,5 @@ export function computeSpeedHistogram(
     ),
   );
   const maxHeight = Math.max(...heights, Number.MIN_VALUE);
-  return heights.map((height) => height / maxHeight);
+  return heights.map((height) => Math.sqrt(height / maxHeight));
 }

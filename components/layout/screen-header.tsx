@@ -14,7 +14,7 @@ interface ScreenHeaderProps {
 /** A tab's title, followed by any storage problem so that every tab shows it. */
 export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps) {
   return (
-    <View className="gap-3 pb-1 pt-3">
+    <View className="gap-3 pt-2">
       <View>
         <View className="min-h-11 flex-row items-center justify-between gap-3">
           <Text role="heading" className="font-bold text-title">

@@ -42,7 +42,7 @@ function YawLayer({
 /** The player from above, facing up: a white line for the head and a teal cone for the view. */
 export function DirectionDial() {
   return (
-    <View aria-hidden className="aspect-square w-[46%] max-w-40">
+    <View aria-hidden className="aspect-square w-[46%] max-w-36">
       <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
         <Circle r={98} fill={COLORS.screen} stroke={COLORS['card-border']} strokeWidth={1.5} />
         <Circle r={56} fill="none" stroke={COLORS['control-border']} strokeDasharray="2 5" />

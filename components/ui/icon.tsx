@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 
 import { COLORS, type ColorName } from '@/constants/theme';
 
@@ -11,6 +12,6 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({ name, color = 'muted', sizePt = 20 }: IconProps) {
+export const Icon = memo(function Icon({ name, color = 'muted', sizePt = 20 }: IconProps) {
   return <MaterialCommunityIcons aria-hidden name={name} color={COLORS[color]} size={sizePt} />;
-}
+});
