@@ -83,10 +83,17 @@ export function parseTrace(csvText: string): Trace {
   // A short row, such as the last one of an interrupted recording, is dropped below.
   const syntaxError = errors.find(({ code }) => code !== 'TooFewFields');
   if (syntaxError) throw new Error(`invalid CSV: ${syntaxError.message}`);
+  const [firstRecord] = data;
+  if (!firstRecord) throw new Error('the trace has no rows');
 
+  const listInvalidColumns = (record: TraceRecord) =>
+    columns.filter((column) => !Number.isFinite(record[column]));
   const rows = data
-    .filter((record) => columns.every((column) => Number.isFinite(record[column])))
+    .filter((record) => listInvalidColumns(record).length === 0)
     .map(convertRecordToRow);
-  if (rows.length === 0) throw new Error('no row has a finite number in every column');
+  if (rows.length === 0) {
+    const invalidColumns = listInvalidColumns(firstRecord).join(', ');
+    throw new Error(`no row is usable; the first has no finite number in ${invalidColumns}`);
+  }
   return { rows, droppedRowCount: data.length - rows.length };
 }

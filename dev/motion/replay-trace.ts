@@ -1,13 +1,17 @@
 import { sortBy } from 'es-toolkit';
 
 import { DEFAULT_SEND_RATE_HZ } from '@/lib/connection/target';
-import type { TrackingPipeline } from '@/lib/tracking/pipeline';
+import { DEFAULT_PARAMS, type TuningParams } from '@/lib/tracking/params';
+import { TrackingPipeline } from '@/lib/tracking/pipeline';
 import type { PipelineTelemetry, Pose } from '@/lib/tracking/types';
 
 import type { TraceRow } from './parse-trace';
 
 /** Times in a trace are rounded, so a tick this far past the last arrival still counts. */
 const END_TOLERANCE_S = 1e-6;
+
+/** With these, the view is the filtered head pose. */
+export const UNIT_GAIN = { gainMin: 1, gainMax: 1, translationGain: 1, recenterAssistStrength: 0 };
 
 export interface ReplayTick extends PipelineTelemetry {
   /** On the arrival clock. */
@@ -38,4 +42,13 @@ export function* replayTrace(
     }
     yield { timeS, pose: pipeline.computePose(timeS), ...pipeline.getTelemetry() };
   }
+}
+
+/** Returns every tick of a new pipeline whose parameters are the defaults with `overrides`. */
+export function collectTicks(
+  rows: readonly TraceRow[],
+  overrides: Partial<TuningParams> = {},
+  rateHz?: number,
+): ReplayTick[] {
+  return [...replayTrace(rows, new TrackingPipeline({ ...DEFAULT_PARAMS, ...overrides }), rateHz)];
 }

@@ -4,16 +4,16 @@ import { clamp } from './math';
 import { MAX_PITCH_DEG, MAX_YAW_ROLL_DEG } from './output-mapping';
 import { applyRatioBounds } from './ratio-bounds';
 import { ReturnGain } from './return-gain';
+import { ReturnIndicator } from './return-indicator';
 import type { Vector3 } from './types';
 
-// Empirical. A return is reported once it has moved the view this far within about this time.
-const MIN_REPORTED_RETURN_DEG = 0.75;
-const RETURN_WINDOW_S = 0.2;
+/** The share by which a step may differ from the gain curve's unnoticed. Empirical. */
+const OVERRIDE_TOLERANCE = 0.6;
 
 /** The view angle of one axis: the sum of the head's steps, each times the gain of its tick. */
 class ViewAxis {
-  /** Leaky sum of the view movement that the ratio bounds and the return gain caused. */
-  recentReturnDeg = 0;
+  /** How far the ratio bounds and the return gain noticeably changed the last step, if inward. */
+  overrideDeg = 0;
   private headDeg = 0;
   private viewDeg = 0;
   private readonly returnGain = new ReturnGain();
@@ -22,7 +22,7 @@ class ViewAxis {
   constructor(private readonly outputLimitDeg: number) {}
 
   followHead(headDeg: number, tick: GainTick): number {
-    this.recentReturnDeg *= Math.exp(-tick.intervalS / RETURN_WINDOW_S);
+    this.overrideDeg = 0;
     this.viewDeg =
       tick.params.recenterAssistStrength > 0
         ? this.addAssistedStep(headDeg, tick)
@@ -41,10 +41,14 @@ class ViewAxis {
     const stepDeg = headDeg - this.headDeg;
     const gain = this.returnGain.computeGain(this.viewDeg, this.headDeg, stepDeg, tick);
     const summedDeg = this.viewDeg + gain * stepDeg;
-    const correctedDeg =
-      summedDeg + this.driftCorrection.computeCorrection(summedDeg, headDeg, stepDeg, tick);
-    const boundedDeg = applyRatioBounds(correctedDeg, headDeg, tick.params);
-    this.recentReturnDeg += (gain - tick.gain) * stepDeg + boundedDeg - correctedDeg;
+    const correctionDeg = this.driftCorrection.computeCorrection(summedDeg, headDeg, stepDeg, tick);
+    const boundedDeg = applyRatioBounds(summedDeg + correctionDeg, headDeg, tick.params);
+
+    if (stepDeg * headDeg < 0) {
+      const curveStepDeg = tick.gain * stepDeg;
+      const differenceDeg = Math.abs(boundedDeg - correctionDeg - this.viewDeg - curveStepDeg);
+      this.overrideDeg = Math.max(0, differenceDeg - OVERRIDE_TOLERANCE * Math.abs(curveStepDeg));
+    }
     return boundedDeg;
   }
 }
@@ -58,19 +62,22 @@ export class AdaptiveGain {
   private readonly yaw = new ViewAxis(MAX_YAW_ROLL_DEG);
   private readonly pitch = new ViewAxis(MAX_PITCH_DEG);
   private readonly roll = new ViewAxis(MAX_YAW_ROLL_DEG);
+  private readonly returnIndicator = new ReturnIndicator();
 
   /** Returns the view angles once the head has moved to `headDeg`. */
   followHead(headDeg: Vector3, tick: GainTick): Vector3 {
-    return [
-      this.yaw.followHead(headDeg[0], tick),
-      this.pitch.followHead(headDeg[1], tick),
-      this.roll.followHead(headDeg[2], tick),
+    const { yaw, pitch, roll } = this;
+    const viewDeg: Vector3 = [
+      yaw.followHead(headDeg[0], tick),
+      pitch.followHead(headDeg[1], tick),
+      roll.followHead(headDeg[2], tick),
     ];
+    const overrideDeg = yaw.overrideDeg + pitch.overrideDeg + roll.overrideDeg;
+    this.returnIndicator.recordOverride(overrideDeg, tick.intervalS);
+    return viewDeg;
   }
 
   isReturningToCenter(): boolean {
-    return [this.yaw, this.pitch, this.roll].some(
-      (axis) => Math.abs(axis.recentReturnDeg) > MIN_REPORTED_RETURN_DEG,
-    );
+    return this.returnIndicator.isActive;
   }
 }

@@ -5,10 +5,10 @@ import { clamp, computeDecay, computeRamp } from './math';
 /** Time constant of the leaky sum that measures an axis's net displacement. */
 const DISPLACEMENT_WINDOW_S = 0.6;
 /** Between these net displacements, a movement changes from a nod into a turn. */
-const MIN_TURN_DEG = 3;
+const MIN_TURN_DEG = 2.5;
 const FULL_TURN_DEG = 9;
 /** The gain curve's blend factor from which the correction has its full strength. */
-const FULL_CORRECTION_BLEND = 0.6;
+const FULL_CORRECTION_BLEND = 0.5;
 /** The drift from nodding that gets the full correction. */
 const FULL_NOD_DRIFT_DEG = 6;
 
@@ -37,9 +37,12 @@ export class DriftCorrection {
     const turnErrorDeg = headDeg * params.gainMax * eyeFocusScale - viewDeg;
     const turnCorrectionDeg = turnWeight * clamp(turnErrorDeg, -limitDeg, limitDeg);
 
-    const nodDriftDeg = this.nodDriftDeg + (gain - params.gainMin * eyeFocusScale) * stepDeg;
-    const nodShare = Math.min(1, limitDeg / Math.max(FULL_NOD_DRIFT_DEG, Math.abs(nodDriftDeg)));
-    this.nodDriftDeg = (1 - turnWeight) * (1 - nodShare) * nodDriftDeg;
-    return turnCorrectionDeg - (1 - turnWeight) * nodShare * nodDriftDeg;
+    const nodWeight = (1 - turnWeight) ** 2;
+    const maxNodDriftDeg = nodWeight * FULL_NOD_DRIFT_DEG;
+    const excessDeg = (gain - params.gainMin * eyeFocusScale) * stepDeg;
+    const nodDriftDeg = clamp(this.nodDriftDeg + excessDeg, -maxNodDriftDeg, maxNodDriftDeg);
+    const nodCorrectionDeg = -nodDriftDeg * Math.min(1, limitDeg / FULL_NOD_DRIFT_DEG);
+    this.nodDriftDeg = nodDriftDeg + nodCorrectionDeg;
+    return turnCorrectionDeg + nodCorrectionDeg;
   }
 }

@@ -4,10 +4,15 @@ import type { EyeCoefficients, EyeLook } from './types';
 
 const ENTER_DEVIATION = 0.15;
 const ENTER_DURATION_S = 0.15;
-// Empirical.
+
+// The rest are empirical.
 const EXIT_DEVIATION = 0.2;
 const BLINK_THRESHOLD = 0.5;
+/** A blink pulls the reported look downward, which recovers later than the eyelid does. */
+const BLINK_RECOVERY_S = 0.15;
+/** Time constant of the filter on the look that becomes the baseline. */
 const LOOK_LAG_S = 0.05;
+/** Time constant with which the gain scale follows the state. */
 const SCALE_RAMP_S = 0.06;
 
 export function readEyeLook(eyes: EyeCoefficients): EyeLook {
@@ -41,6 +46,7 @@ function interpolateLooks(from: EyeLook, to: EyeLook, fraction: number): EyeLook
  */
 export class EyeFocus {
   isFocused = false;
+  private openDurationS = Infinity;
   private steadyDurationS = 0;
   /** Follows `isFocused`, from 0 to 1. */
   private focusWeight = 0;
@@ -49,7 +55,9 @@ export class EyeFocus {
   constructor(private baseline: EyeLook) {}
 
   updateState(eyes: EyeCoefficients, intervalS: number): void {
-    if (Math.max(eyes.eyeBlinkLeft, eyes.eyeBlinkRight) < BLINK_THRESHOLD) {
+    const isBlinking = Math.max(eyes.eyeBlinkLeft, eyes.eyeBlinkRight) >= BLINK_THRESHOLD;
+    this.openDurationS = isBlinking ? 0 : this.openDurationS + intervalS;
+    if (this.openDurationS > BLINK_RECOVERY_S) {
       const look = readEyeLook(eyes);
       const deviation = computeDeviation(look, this.baseline);
       const isSteady = deviation < (this.isFocused ? EXIT_DEVIATION : ENTER_DEVIATION);

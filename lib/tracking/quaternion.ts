@@ -14,10 +14,18 @@ export function convertAnglesToQuaternion(anglesDeg: Vector3): Quaternion {
   const halfYaw = (anglesDeg[0] * RADIANS_PER_DEGREE) / 2;
   const halfPitch = (anglesDeg[1] * RADIANS_PER_DEGREE) / 2;
   const halfRoll = (anglesDeg[2] * RADIANS_PER_DEGREE) / 2;
-  const yaw = { w: Math.cos(halfYaw), x: 0, y: Math.sin(halfYaw), z: 0 };
-  const pitch = { w: Math.cos(halfPitch), x: Math.sin(halfPitch), y: 0, z: 0 };
-  const roll = { w: Math.cos(halfRoll), x: 0, y: 0, z: -Math.sin(halfRoll) };
-  return multiplyQuaternions(multiplyQuaternions(yaw, pitch), roll);
+  const cosYaw = Math.cos(halfYaw);
+  const sinYaw = Math.sin(halfYaw);
+  const cosPitch = Math.cos(halfPitch);
+  const sinPitch = Math.sin(halfPitch);
+  const cosRoll = Math.cos(halfRoll);
+  const sinRoll = Math.sin(halfRoll);
+  return {
+    w: cosYaw * cosPitch * cosRoll - sinYaw * sinPitch * sinRoll,
+    x: cosYaw * sinPitch * cosRoll - sinYaw * cosPitch * sinRoll,
+    y: sinYaw * cosPitch * cosRoll + cosYaw * sinPitch * sinRoll,
+    z: -cosYaw * cosPitch * sinRoll - sinYaw * sinPitch * cosRoll,
+  };
 }
 
 /** Returns `[yaw, pitch, roll]` in degrees: yaw and roll within ±180, pitch within ±90. */

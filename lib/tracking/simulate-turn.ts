@@ -5,7 +5,7 @@ import { TrackingPipeline } from './pipeline';
 import { FRAME_INTERVAL_S } from './timing';
 import { NEUTRAL_EYES, type RawFaceSample } from './types';
 
-/** A slow turn is sampled below the camera's rate, because the Tuning screen calls this per frame. */
+/** A slow turn is sampled below the camera's rate, because this shares the send loop's thread. */
 const TARGET_SAMPLE_COUNT = 40;
 const MAX_INTERVAL_S = 0.1;
 const SETTLE_S = 0.2;
@@ -15,9 +15,12 @@ export interface Turn {
   durationS: number;
 }
 
-/** Returns the settled view yaw magnitude after a noise-free minimum-jerk turn from center. */
+/**
+ * Returns the settled view yaw magnitude after a noise-free minimum-jerk turn from center. Eye focus
+ * does not apply, because eyes that stay on the screen leave their baseline as the head turns.
+ */
 export function simulateTurn(params: TuningParams, { angleDeg, durationS }: Turn): number {
-  const pipeline = new TrackingPipeline(params);
+  const pipeline = new TrackingPipeline({ ...params, eyeFocusEnabled: false });
   const intervalS = clamp(durationS / TARGET_SAMPLE_COUNT, FRAME_INTERVAL_S, MAX_INTERVAL_S);
   const sample: RawFaceSample = {
     ...NEUTRAL_EYES,

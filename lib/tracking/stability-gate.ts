@@ -15,12 +15,23 @@ interface TimedPose {
   pose: VectorPose;
 }
 
+/** Continues the motion between two samples at constant velocity, or holds a single sample. */
+function predictPose(from: TimedPose | null, to: TimedPose, timeS: number): VectorPose {
+  if (!from) return to.pose;
+  const fraction = 1 + Math.min(timeS - to.timeS, MAX_PREDICTION_S) / (to.timeS - from.timeS);
+  return {
+    positionCm: interpolateVectors(from.pose.positionCm, to.pose.positionCm, fraction),
+    anglesDeg: interpolateVectors(from.pose.anglesDeg, to.pose.anglesDeg, fraction),
+  };
+}
+
 /**
- * Replaces a sample by the constant-velocity prediction while its rotation is more than
- * `stabilityGateDeg` from both that prediction and the last good sample. A fast turn is near the
- * first, and a sudden stop near the second. The threshold applies per 60 Hz frame; 0 disables it.
+ * Replaces a sample by the prediction while its rotation is more than `stabilityGateDeg` from every
+ * plausible continuation of the motion. The threshold applies per 60 Hz frame; 0 disables the gate.
  */
 export class StabilityGate {
+  // The last three samples that passed.
+  private oldest: TimedPose | null = null;
   private previous: TimedPose | null = null;
   private newest: TimedPose;
   private deviationStartS: number | null = null;
@@ -31,31 +42,37 @@ export class StabilityGate {
 
   /** After `jumped`, this gate's history is obsolete: continue with a new one. */
   filterPose(pose: VectorPose, timeS: number, intervalS: number, params: TuningParams): GateResult {
+    const sample = { timeS, pose };
     const thresholdDeg = params.stabilityGateDeg * Math.max(1, intervalS / FRAME_INTERVAL_S);
-    const stepDeg = computeDistance(pose.anglesDeg, this.newest.pose.anglesDeg);
-    const prediction = thresholdDeg > 0 && stepDeg > thresholdDeg ? this.predictPose(timeS) : null;
-    if (prediction && computeDistance(pose.anglesDeg, prediction.anglesDeg) > thresholdDeg) {
-      this.deviationStartS ??= timeS;
-      const isHeld = timeS - this.deviationStartS < params.stabilityHoldMs / 1000;
-      return isHeld ? { verdict: 'gated', pose: prediction } : { verdict: 'jumped', pose };
+    if (thresholdDeg === 0 || this.isPlausible(sample, thresholdDeg)) {
+      this.deviationStartS = null;
+      this.oldest = this.previous;
+      this.previous = this.newest;
+      this.newest = sample;
+      return { verdict: 'passed', pose };
     }
 
-    this.deviationStartS = null;
-    // The camera sometimes repeats a frame in mid-turn, which must not erase the velocity.
-    if (stepDeg > 0 || !this.previous) this.previous = this.newest;
-    this.newest = { timeS, pose };
-    return { verdict: 'passed', pose };
+    this.deviationStartS ??= timeS;
+    // The velocity over two intervals has less noise than that over the last one.
+    return timeS - this.deviationStartS < params.stabilityHoldMs / 1000
+      ? { verdict: 'gated', pose: predictPose(this.oldest ?? this.previous, this.newest, timeS) }
+      : { verdict: 'jumped', pose };
   }
 
-  /** Returns null until two samples have passed, since one gives no velocity. */
-  private predictPose(timeS: number): VectorPose | null {
-    const { previous, newest } = this;
-    if (!previous) return null;
-    const horizonS = Math.min(timeS - newest.timeS, MAX_PREDICTION_S);
-    const fraction = 1 + horizonS / (newest.timeS - previous.timeS);
-    return {
-      positionCm: interpolateVectors(previous.pose.positionCm, newest.pose.positionCm, fraction),
-      anglesDeg: interpolateVectors(previous.pose.anglesDeg, newest.pose.anglesDeg, fraction),
-    };
+  private isPlausible({ timeS, pose }: TimedPose, thresholdDeg: number): boolean {
+    const { oldest, previous, newest } = this;
+    // One sample gives no velocity to judge by.
+    if (!previous) return true;
+    const isNear = (expected: VectorPose) =>
+      computeDistance(pose.anglesDeg, expected.anglesDeg) <= thresholdDeg;
+    return (
+      // A slow movement or a sudden stop.
+      isNear(newest.pose) ||
+      // A fast turn.
+      isNear(predictPose(previous, newest, timeS)) ||
+      // One of the last two samples was a repeated frame, or a disturbance too small to gate.
+      isNear(predictPose(oldest, previous, timeS)) ||
+      isNear(predictPose(oldest, newest, timeS))
+    );
   }
 }

@@ -19,10 +19,11 @@ import { FRAME_INTERVAL_S, PARAM_RAMP_S } from './timing';
 import type { Vector3, VectorPose } from './types';
 
 /** The time over which a prediction error is removed. Empirical: longer is smoother, and lags. */
-const CORRECTION_S = 0.018;
+const CORRECTION_S = 0.019;
 
 /** A continuous curve through the samples of one vector. */
 class VectorTimeline {
+  private oldest: Keyframe;
   private previous: Keyframe;
   private newest: Keyframe;
   /** The prediction error that the newest keyframe revealed; null until the next tick. */
@@ -34,10 +35,11 @@ class VectorTimeline {
     timeS: number,
     private readonly interpolateKeyframes: KeyframeInterpolator,
   ) {
-    this.previous = this.newest = createRestKeyframe(rendered, timeS);
+    this.oldest = this.previous = this.newest = createRestKeyframe(rendered, timeS);
   }
 
   addValue(value: Vector3, timeS: number): void {
+    this.oldest = this.previous;
     this.previous = this.newest;
     this.newest = createNextKeyframe(this.previous, value, timeS);
     this.error = null;
@@ -53,14 +55,12 @@ class VectorTimeline {
   }
 
   private evaluateCurve(timeS: number): Vector3 {
-    const { previous, newest } = this;
+    const { oldest, previous, newest } = this;
     if (timeS >= newest.timeS) return extrapolateKeyframe(newest, timeS);
-    if (timeS <= previous.timeS) return previous.value;
-    return this.interpolateKeyframes(
-      previous,
-      newest,
-      computeRamp(timeS, previous.timeS, newest.timeS),
-    );
+    if (timeS <= oldest.timeS) return oldest.value;
+    const from = timeS < previous.timeS ? oldest : previous;
+    const to = timeS < previous.timeS ? previous : newest;
+    return this.interpolateKeyframes(from, to, computeRamp(timeS, from.timeS, to.timeS));
   }
 }
 
