@@ -16,7 +16,7 @@ const STANDARD_DEVIATIONS: Pose = {
 const FRAME_CORRELATION = 0.85;
 const INNOVATION_SCALE = Math.sqrt(1 - FRAME_CORRELATION ** 2);
 
-/** Returns a function that adds first-order autoregressive noise to a pose. Call it once per frame. */
+/** Returns a function that adds first-order autoregressive noise to one frame's pose per call. */
 export function createCameraNoise(seed: number): (pose: Pose) => Pose {
   const random = createRandom(seed);
   let noise = NEUTRAL_POSE;

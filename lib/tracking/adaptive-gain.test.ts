@@ -14,7 +14,7 @@ const CURVE = {
   gainCurve: 'linear',
 } as const;
 
-/** Returns a function that turns the head to a yaw at a constant speed, and returns the view yaw. */
+/** The returned function turns the head at a constant speed, and returns the view yaw. */
 function createHead(recenterAssistStrength: number, eyeFocusScale = 1) {
   const params = { ...DEFAULT_PARAMS, ...CURVE, recenterAssistStrength };
   const adaptiveGain = new AdaptiveGain();

@@ -15,8 +15,8 @@ const FULL_NOD_DRIFT_DEG = 6;
 /**
  * The part of recenter assist that removes drift on one axis while the head moves fast. A turn is
  * pulled toward head angle × `gainMax`, so the same glance lands at the same view angle. A nod or
- * a shake is pulled toward no net effect. Each correction is at most `recenterAssistStrength` × the
- * view's own step, so it never reverses the view, and a slow or still head gets none.
+ * a shake is pulled toward no net effect. Each correction is at most `recenterAssistStrength` ×
+ * the view's own step, so it never reverses the view, and a slow or still head gets none.
  */
 export class DriftCorrection {
   private displacementDeg = 0;

@@ -36,7 +36,7 @@ test('rotation follows the shorter arc at a constant rate', () => {
 });
 
 test('rotation turns about one axis, instead of interpolating each angle', () => {
-  // Yaw 90° with roll -90° is 120° about (1, 1, 1). Half of it has matrix rows like (2, -1, 2) / 3.
+  // Yaw 90° with roll -90° is 120° about (1, 1, 1). Half of it has the matrix row (2, -1, 2) / 3.
   const anglesDeg = interpolateRotation(
     createRestKeyframe([0, 0, 0], 0),
     createRestKeyframe([90, 0, -90], 1),

@@ -60,7 +60,7 @@ export class TrackingPipeline {
   private speedDegPerS = 0;
   private output = NEUTRAL_VECTOR_POSE;
 
-  /** The center is `storedCenter` if the first tracked sample is within 20° of it, or that sample. */
+  /** The first tracked sample becomes the center, unless `storedCenter` is within 20° of it. */
   constructor(
     private params: TuningParams,
     private readonly storedCenter: Center | null = null,
@@ -77,33 +77,20 @@ export class TrackingPipeline {
     if (order === 'outOfOrder') return 'dropped';
 
     this.center ??= createCenterStages(sample, this.storedCenter);
-    const { center, motion, params } = this;
-    const measured = center.frame.computeRelativePose(sample);
-    const gated =
-      order === 'continuous'
-        ? motion.gate.filterPose(measured, sample.timeS, intervalS, params)
-        : null;
-    if (!gated || gated.verdict === 'jumped') {
+    const measured = this.center.frame.computeRelativePose(sample);
+    if (order === 'discontinuous') {
       this.jumpToPose(measured);
       return 'accepted';
     }
-
-    this.smoothed = motion.smoother.smoothPose(gated.pose, intervalS, params.smoothing);
-    motion.timeline.addPose(this.smoothed, sample.timeS);
-    center.eyeFocus.updateState(sample, intervalS);
-    const migrationDeg = computeCenterMigration(
-      this.smoothed.anglesDeg,
-      this.speedDegPerS,
-      intervalS,
-      params,
-    );
-    if (migrationDeg) center.frame.rotateBy(migrationDeg);
-    return gated.verdict === 'gated' ? 'gated' : 'accepted';
+    const status = this.filterPose(measured, sample.timeS, intervalS);
+    this.center.eyeFocus.updateState(sample, intervalS);
+    this.migrateCenter(this.center.frame, intervalS);
+    return status;
   }
 
   /**
-   * Returns the view pose at `tickS`, as a new object. It is neutral up to the first tick after the
-   * first tracked sample, and holds its last value while samples are missing.
+   * Returns the view pose at the monotonic `tickS`, as a new object. It is neutral up to the first
+   * tick after the first tracked sample, and holds its last value while samples are missing.
    */
   computePose(tickS: number): Pose {
     const { motion, params } = this;
@@ -148,11 +135,30 @@ export class TrackingPipeline {
     };
   }
 
+  private filterPose(measured: VectorPose, timeS: number, intervalS: number): SampleStatus {
+    const { gate, smoother, timeline } = this.motion;
+    const { verdict, pose } = gate.filterPose(measured, timeS, intervalS, this.params);
+    if (verdict === 'jumped') {
+      this.jumpToPose(pose);
+    } else {
+      this.smoothed = smoother.smoothPose(pose, intervalS, this.params.smoothing);
+      timeline.addPose(this.smoothed, timeS);
+    }
+    return verdict === 'gated' ? 'gated' : 'accepted';
+  }
+
+  private migrateCenter(frame: CenterFrame, intervalS: number): void {
+    const { smoothed, speedDegPerS, params } = this;
+    const anglesDeg = computeCenterMigration(smoothed.anglesDeg, speedDegPerS, intervalS, params);
+    if (anglesDeg) frame.rotateBy(anglesDeg);
+  }
+
   private createGainTick(speedDegPerS: number, intervalS: number): GainTick {
     const eyeFocusScale = this.center?.eyeFocus.getGainScale(this.params) ?? 1;
     return createGainTick(speedDegPerS, eyeFocusScale, intervalS, this.params);
   }
 
+  /** Runs adaptive gain, recenter assist and the output mapping. */
   private followHead(head: VectorPose, speedDegPerS: number, intervalS: number): void {
     const viewDeg = this.adaptiveGain.followHead(
       head.anglesDeg,
@@ -162,6 +168,7 @@ export class TrackingPipeline {
     this.output = mapOutput(head.positionCm, viewDeg, this.params);
   }
 
+  /** `followHead` between two ticks, with the resulting step of the output blended. */
   private blendToHead(head: VectorPose, speedDegPerS: number): void {
     const before = this.output;
     this.followHead(head, speedDegPerS, 0);

@@ -16,8 +16,8 @@ export interface Turn {
 }
 
 /**
- * Returns the settled view yaw magnitude after a noise-free minimum-jerk turn from center. Eye focus
- * does not apply, because eyes that stay on the screen leave their baseline as the head turns.
+ * Returns the settled view yaw magnitude after a noise-free minimum-jerk turn from center.
+ * Eye focus is off, because eyes that stay on the screen leave their baseline as the head turns.
  */
 export function simulateTurn(params: TuningParams, { angleDeg, durationS }: Turn): number {
   const pipeline = new TrackingPipeline({ ...params, eyeFocusEnabled: false });

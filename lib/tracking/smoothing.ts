@@ -103,7 +103,7 @@ class VectorSmoother {
 
 /**
  * A one-pole filter on each axis. A still head gets α = 1 - `smoothing` per 60 Hz frame. As an
- * axis's motion outgrows the noise, its α rises to 1, so a moving head pays no lag. The output stays
+ * axis's motion outgrows the noise, its α rises to 1, so a moving head has no lag. The output stays
  * within one noise level of the input and only moves toward it, so it does not rebound at a stop.
  */
 export class PoseSmoother {

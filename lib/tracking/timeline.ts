@@ -88,7 +88,7 @@ export class PoseTimeline {
     this.rotation.addValue(pose.anglesDeg, timeS);
   }
 
-  /** `timeS` is the tick's time on the camera clock; `intervalS` is the time since the last tick. */
+  /** `timeS` is the tick's time on the camera clock; `intervalS` runs from the previous tick. */
   renderPose(timeS: number, intervalS: number, responseMs: number): VectorPose {
     this.responseMs = interpolate(
       responseMs,
