@@ -5,8 +5,8 @@ import { clamp, computeDecay, computeRamp } from './math';
 /** Time constant of the leaky sum that measures an axis's net displacement. */
 const DISPLACEMENT_WINDOW_S = 0.6;
 /** Between these net displacements, a movement changes from a nod into a turn. */
-const MIN_TURN_DEG = 2.5;
-const FULL_TURN_DEG = 9;
+const MIN_TURN_DEG = 2;
+const FULL_TURN_DEG = 10;
 /** The gain curve's blend factor from which the correction has its full strength. */
 const FULL_CORRECTION_BLEND = 0.5;
 /** The drift from nodding that gets the full correction. */

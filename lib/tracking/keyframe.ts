@@ -18,7 +18,7 @@ import type { Vector3 } from './types';
 /** Time constant of the sums that measure how well an acceleration predicts the next. Empirical. */
 const CORRELATION_WINDOW_S = 1;
 /** Above 1, because `velocity` is half an interval old. Empirical. */
-const ACCELERATION_WEIGHT = 1.5;
+const ACCELERATION_WEIGHT = 1.4;
 
 /** One sample of a vector, with its derivatives per second as backward differences. */
 export interface Keyframe {

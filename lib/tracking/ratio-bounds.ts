@@ -6,7 +6,7 @@ export const UPPER_BOUND_FACTOR = 1.25;
 /** The lowest view/head ratio, as a multiple of the lowest gain in effect. Empirical. */
 const LOWER_BOUND_FACTOR = 0.9;
 /** A head angle this small may be camera noise, which the upper bound must not magnify. */
-const CENTER_TOLERANCE_DEG = 0.04;
+const CENTER_TOLERANCE_DEG = 0.03;
 
 /**
  * The part of recenter assist that makes a straight head a straight view, on one axis. Returns

@@ -19,7 +19,7 @@ const FULL_MOTION_LEVELS = 2.7;
 /** Time constant of the leaky sum that measures an axis's displacement. */
 const MOTION_WINDOW_S = 0.29;
 /** The distance that the whole vector covers in this time counts as motion on each of its axes. */
-const SHARED_MOTION_S = 0.038;
+const SHARED_MOTION_S = 0.04;
 /** The floor of α, so that `smoothing` 1 does not freeze the pose. */
 const MIN_ALPHA = 0.01;
 /** Above this `smoothing`, α has little range left, so the noise levels rise too. */
@@ -87,7 +87,7 @@ class VectorSmoother {
 
   smoothVector(input: Vector3, coefficients: Coefficients): Vector3 {
     const stepLength = computeDistance(input, this.input);
-    if (this.axes.every((axis) => axis.isAtRest())) {
+    if (this.axes[0].isAtRest() && this.axes[1].isAtRest() && this.axes[2].isAtRest()) {
       this.noise.recordRestStep(stepLength, coefficients.intervalS);
     }
     const noiseLevel = this.noise.level * coefficients.noiseFactor;

@@ -2,7 +2,7 @@ import { addScaled, computeDecay, computeLength, scaleVector, ZERO_VECTOR } from
 import type { Vector3 } from './types';
 
 /** Time constant of the velocity filter. Empirical: shorter lets camera noise modulate the gain. */
-const VELOCITY_LAG_S = 0.022;
+const VELOCITY_LAG_S = 0.025;
 /** Slower than this reads as exactly 0, which an exponential decay would never reach. */
 const MIN_SPEED_DEG_PER_S = 0.01;
 

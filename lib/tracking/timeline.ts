@@ -18,8 +18,8 @@ import {
 import { FRAME_INTERVAL_S, PARAM_RAMP_S } from './timing';
 import type { Vector3, VectorPose } from './types';
 
-/** The time over which a prediction error is removed. Empirical: longer is smoother, and lags. */
-const CORRECTION_S = 0.019;
+/** Sample intervals over which a prediction error is removed. Empirical: more is smoother. */
+const CORRECTION_INTERVALS = 1.14;
 
 /** A continuous curve through the samples of one vector. */
 class VectorTimeline {
@@ -49,7 +49,8 @@ class VectorTimeline {
   renderValue(timeS: number, intervalS: number): Vector3 {
     this.error ??= subtractVectors(this.rendered, this.evaluateCurve(timeS - intervalS));
     this.errorAgeS += intervalS;
-    const errorWeight = 1 - computeRamp(this.errorAgeS, 0, CORRECTION_S);
+    const correctionS = CORRECTION_INTERVALS * (this.newest.timeS - this.previous.timeS);
+    const errorWeight = this.errorAgeS < correctionS ? 1 - this.errorAgeS / correctionS : 0;
     this.rendered = addScaled(this.evaluateCurve(timeS), this.error, errorWeight);
     return this.rendered;
   }
@@ -67,7 +68,7 @@ class VectorTimeline {
 /**
  * Rebuilds the pose at the send rate. It renders one 60 Hz frame behind the samples, plus
  * `responseMs`: 0 interpolates between samples, and the default predicts the present. A new sample
- * changes the curve; the difference is spread evenly over about one frame.
+ * changes the curve; the difference is spread evenly over about one sample interval.
  */
 export class PoseTimeline {
   private readonly position: VectorTimeline;
