@@ -18,6 +18,7 @@ const SAMPLE = {
 test.each([
   ['plain text', CSV_TEXT],
   ['a byte order mark', `\uFEFF${CSV_TEXT}`],
+  ['mixed line ends', CSV_TEXT.replace('\n', '\r\n')],
   ['CRLF and blank lines', CSV_TEXT.replaceAll('\n', '\r\n\r\n')],
   ['quoted cells', CSV_TEXT.replaceAll(/[^,\n]+/g, '"$&"')],
   ['padded cells', CSV_TEXT.replaceAll(',', ' , ')],

@@ -67,7 +67,8 @@ function convertRecordToRow(record: TraceRecord): TraceRow {
  * the CSV is malformed, a required column is missing, or no row is usable.
  */
 export function parseTrace(csvText: string): Trace {
-  const { data, errors, meta } = parse<TraceRecord>(csvText, {
+  // papaparse assumes that every line ends like the first.
+  const { data, errors, meta } = parse<TraceRecord>(csvText.replace(/\r\n?/g, '\n'), {
     header: true,
     skipEmptyLines: 'greedy',
     transformHeader: (header) => header.trim().toLowerCase(),
