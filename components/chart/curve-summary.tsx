@@ -4,7 +4,6 @@ import { Text, ValueText } from '@/components/ui/text';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { formatAngle } from '@/lib/format';
-import type { TuningParams } from '@/lib/tracking/params';
 import { simulateTurn } from '@/lib/tracking/simulate-turn';
 
 const TURN_ANGLE_DEG = 30;
@@ -13,22 +12,14 @@ const QUICK_TURN = { angleDeg: TURN_ANGLE_DEG, durationS: 0.3 };
 /** The simulation shares a thread with the send loop, so it waits for a pause in a drag. */
 const SIMULATION_DEBOUNCE_MS = 100;
 
-/** Describes the solid curve: the simulated eyes never move, so they would count as focused. */
-function simulateBothTurns(params: TuningParams) {
-  const unfocusedParams = { ...params, eyeFocusEnabled: false };
-  return {
-    slowViewDeg: simulateTurn(unfocusedParams, SLOW_TURN),
-    quickViewDeg: simulateTurn(unfocusedParams, QUICK_TURN),
-  };
-}
-
 /** Says what the settings mean, by running two turns through the real pipeline. */
 export function CurveSummary() {
   const params = useDebouncedValue(
     useAppStore('tuning', (tuning) => tuning.effectiveParams),
     SIMULATION_DEBOUNCE_MS,
   );
-  const { slowViewDeg, quickViewDeg } = useMemo(() => simulateBothTurns(params), [params]);
+  const slowViewDeg = useMemo(() => simulateTurn(params, SLOW_TURN), [params]);
+  const quickViewDeg = useMemo(() => simulateTurn(params, QUICK_TURN), [params]);
 
   return (
     <Text testID="curve-summary" className="text-center text-secondary text-subdued">

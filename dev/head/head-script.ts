@@ -1,21 +1,12 @@
-import { sumBy } from 'es-toolkit';
-
-import { createTurn, type HeadMotion } from '@/dev/head/head-motion';
+import { createTurn, type HeadMotion } from '@/dev/motion/head-motion';
+import { planMotion, type Move } from '@/dev/motion/plan-motion';
 import { NEUTRAL_POSE, type Pose } from '@/lib/tracking/types';
 
 export const SCRIPT_STEPS = ['Hold still', 'Aim', 'Glance', 'Check behind', 'Lean'] as const;
 export type ScriptStep = (typeof SCRIPT_STEPS)[number];
 
-interface Move {
-  step: ScriptStep;
-  /** Omitted axes are 0. */
-  target: Partial<Pose>;
-  turnS: number;
-  holdS: number;
-}
-
 /** Aiming peaks below the default `speedLow`, and the quick turns above the default `speedHigh`. */
-const MOVES: readonly Move[] = [
+const MOVES: readonly (Move & { step: ScriptStep })[] = [
   { step: 'Aim', target: { yawDeg: 10, pitchDeg: 4 }, turnS: 1.5, holdS: 0.7 },
   { step: 'Aim', target: { yawDeg: -9, pitchDeg: 7 }, turnS: 2.6, holdS: 0.7 },
   { step: 'Aim', target: {}, turnS: 1.6, holdS: 0.4 },
@@ -31,21 +22,8 @@ const MOVES: readonly Move[] = [
   { step: 'Lean', target: {}, turnS: 1, holdS: 0.8 },
 ];
 
-const SEGMENTS = MOVES.map((move, index) => ({
-  step: move.step,
-  startS: sumBy(MOVES.slice(0, index), getDurationS),
-  motion: createTurn(
-    { ...NEUTRAL_POSE, ...MOVES.at(index - 1)?.target },
-    { ...NEUTRAL_POSE, ...move.target },
-    move.turnS,
-  ),
-}));
-const LOOP_DURATION_S = sumBy(MOVES, getDurationS);
+const LOOP = planMotion(MOVES);
 const RETURN_TO_NEUTRAL_S = 0.6;
-
-function getDurationS(move: Move): number {
-  return move.turnS + move.holdS;
-}
 
 export interface HeadScript {
   motion: HeadMotion;
@@ -58,15 +36,14 @@ export function createHeadScript(startPose: Pose, stillS: number): HeadScript {
   const returnToNeutral = createTurn(startPose, NEUTRAL_POSE, RETURN_TO_NEUTRAL_S);
 
   /** Negative before the loop starts. */
-  const getLoopTimeS = (elapsedS: number) => (elapsedS - loopStartS) % LOOP_DURATION_S;
-  const findSegment = (elapsedS: number) =>
-    SEGMENTS.findLast(({ startS }) => startS <= getLoopTimeS(elapsedS));
+  const getLoopTimeS = (elapsedS: number) => (elapsedS - loopStartS) % LOOP.durationS;
 
   return {
-    motion: (elapsedS) => {
-      const segment = findSegment(elapsedS);
-      return segment?.motion(getLoopTimeS(elapsedS) - segment.startS) ?? returnToNeutral(elapsedS);
+    motion: (elapsedS) =>
+      elapsedS < loopStartS ? returnToNeutral(elapsedS) : LOOP.getPose(getLoopTimeS(elapsedS)),
+    getStep: (elapsedS) => {
+      const moveIndex = LOOP.turns.findLastIndex(({ startS }) => startS <= getLoopTimeS(elapsedS));
+      return MOVES[moveIndex]?.step ?? 'Hold still';
     },
-    getStep: (elapsedS) => findSegment(elapsedS)?.step ?? 'Hold still',
   };
 }

@@ -1,5 +1,5 @@
 import { getFreeEyeLook } from '@/dev/head/eye-motion';
-import { createFollower, createSweep, createTurn, type HeadMotion } from '@/dev/head/head-motion';
+import { createFollower, createSweep, createTurn, type HeadMotion } from '@/dev/motion/head-motion';
 import { createHeadScript, type HeadScript, type ScriptStep } from '@/dev/head/head-script';
 import { CAMERA_RATE_HZ, createTracePlayer } from '@/dev/head/trace-player';
 import { createCameraNoise } from '@/dev/motion/camera-noise';

@@ -1,4 +1,4 @@
-import { createTurn } from '@/dev/head/head-motion';
+import { createTurn } from '@/dev/motion/head-motion';
 import { NEUTRAL_POSE, type Pose } from '@/lib/tracking/types';
 
 /** A minimum-jerk movement, then a hold. */

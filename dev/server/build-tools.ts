@@ -7,7 +7,11 @@ import { PROJECT_DIRECTORY } from '@/dev/server/settings';
 const CLI_MODULES = { expo: 'expo/bin/cli', tailwindcss: 'tailwindcss/lib/cli.js' };
 
 /** No Expo service is contacted, and HEADLESS turns off Bonjour and the DevTools window. */
-const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
 
 /** Runs a package's command with Node itself, so that Windows needs no shell. */
 export function spawnTool(

@@ -1,6 +1,8 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
+import { EXPO_ENVIRONMENT } from '@/dev/server/build-tools';
+
 /** Runs one of the expo package's executables offline, and resolves to its standard output. */
 export async function runExpo(
   executable: 'cli' | 'autolinking',
@@ -9,7 +11,7 @@ export async function runExpo(
   const { stdout } = await promisify(execFile)(
     process.execPath,
     [require.resolve(`expo/bin/${executable}`), ...commandArguments],
-    { env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+    { env: { ...process.env, ...EXPO_ENVIRONMENT } },
   );
   return stdout;
 }
