@@ -58,7 +58,6 @@ export const RADII_PT = {
   input: 12,
   button: 14,
   card: 16,
-  dialog: 20,
   sheet: 24,
 } as const;
 

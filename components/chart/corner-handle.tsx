@@ -91,7 +91,7 @@ export function CornerHandle({
           )}
           style={{ left: x - targetX, pointerEvents: 'none' }}
         >
-          <View className="h-5 w-5 items-center justify-center rounded-full bg-accent">
+          <View className="h-[22px] w-[22px] items-center justify-center rounded-full border-2 border-card bg-accent">
             <Icon
               name={isPro ? 'arrow-all' : 'unfold-more-horizontal'}
               color="on-accent"

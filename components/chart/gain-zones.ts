@@ -13,7 +13,7 @@ export const GAIN_ZONES = {
   glance: { label: 'Glance', tone: 'accent' },
 } as const satisfies Record<string, GainZone>;
 
-const RETURNING_TO_CENTER: GainZone = { label: 'Returning to center', tone: 'warning' };
+const RETURNING_TO_CENTER: GainZone = { label: 'Returning to center', tone: 'subdued' };
 
 /** Names what sets the gain now: a zone of the curve, or recenter assist. */
 export function getGainZone(telemetry: PipelineTelemetry, params: GainCurveParams): GainZone {

@@ -5,7 +5,7 @@ import { DEFAULT_PORT } from '@/lib/connection/target';
 export const SETUP_STEPS: InfoRowProps[] = [
   {
     title: 'Install opentrack on your PC',
-    detail: 'It’s free. Get the Windows installer from github.com/opentrack/opentrack.',
+    detail: 'The free Windows installer is at github.com/opentrack/opentrack',
   },
   {
     title: 'Choose its input and output',

@@ -41,7 +41,7 @@ function AxisFill({ axis }: { axis: Axis }) {
 /** The pose that the PC receives, with each bar filling from its center. */
 export function AxisBars() {
   return (
-    <Card className="gap-[3px] py-2.5">
+    <Card className="max-h-64 grow justify-around gap-[3px] py-2.5">
       {AXES.map((axis) => {
         const { field, unit } = AXIS_DISPLAYS[axis];
         return (

@@ -16,7 +16,7 @@ const MAX_FOLLOW_ACCELERATION = 2000;
 const FOLLOW_STEP_S = 1 / 600;
 const MAX_FOLLOW_BACKLOG_S = 1;
 
-export function interpolatePoses(from: Pose, to: Pose, fraction: number): Pose {
+function interpolatePoses(from: Pose, to: Pose, fraction: number): Pose {
   return mapValues(from, (value, field) => interpolate(value, to[field], fraction));
 }
 

@@ -38,7 +38,7 @@ export interface Indicators {
 export type SwitchesState = Switches & Indicators;
 export type SwitchesStore = StoreApi<SwitchesState>;
 
-export const DEFAULT_SWITCHES: Readonly<Switches> = {
+const DEFAULT_SWITCHES: Readonly<Switches> = {
   headMode: 'script',
   hasCameraNoise: true,
   areEyesFocused: false,

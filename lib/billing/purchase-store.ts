@@ -22,7 +22,7 @@ export interface PurchaseState {
   restore: () => Promise<void>;
 }
 
-export function isOperationRunning(status: PurchaseStatus): status is PurchaseOperation {
+function isOperationRunning(status: PurchaseStatus): status is PurchaseOperation {
   return status === 'purchasing' || status === 'restoring';
 }
 

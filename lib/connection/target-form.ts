@@ -26,5 +26,3 @@ export function createTargetFormSchema(network: NetworkState) {
     sendRateHz: sendRateSchema,
   });
 }
-
-export type TargetFormValues = z.input<ReturnType<typeof createTargetFormSchema>>;

@@ -2,7 +2,7 @@ import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
 /** In graphemes, so that an emoji counts as one character. */
-export const MAX_NAME_LENGTH = 32;
+const MAX_NAME_LENGTH = 32;
 /** One grapheme can hold any number of combining marks; the longest emoji has 15 code units. */
 const MAX_NAME_CODE_UNITS = MAX_NAME_LENGTH * 32;
 const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}]/u;

@@ -5,7 +5,7 @@ import type { KeyValueStorage } from '@/lib/services';
 
 import { parseStoredText, serializeValue, type StoredFormat } from './stored-format';
 
-export const SAVE_DEBOUNCE_MS = 500;
+const SAVE_DEBOUNCE_MS = 500;
 
 export interface PersistenceState {
   saveStatus: 'saved' | 'pending' | 'failed';

@@ -2,7 +2,7 @@ import { attempt, isEqual } from 'es-toolkit';
 import { jsonrepair } from 'jsonrepair';
 import { z } from 'zod';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** How one value is stored. docs/storage.md lists them all. */
 export interface StoredFormat<Value> {

@@ -3,9 +3,7 @@
  * yaw right, pitch up, and roll toward the left shoulder. Angles are intrinsic yaw, pitch, roll.
  */
 
-export const ROTATION_AXES = ['yaw', 'pitch', 'roll'] as const;
-export const POSITION_AXES = ['x', 'y', 'z'] as const;
-export const AXES = [...ROTATION_AXES, ...POSITION_AXES] as const;
+export const AXES = ['yaw', 'pitch', 'roll', 'x', 'y', 'z'] as const;
 export type Axis = (typeof AXES)[number];
 
 export type Vector3 = readonly [number, number, number];

@@ -2,17 +2,21 @@ import { defineConfig } from '@playwright/test';
 
 import baseConfig from '@/playwright.config';
 
-const VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 393, height: 852 },
-  { width: 430, height: 932 },
-  { width: 852, height: 393 },
-];
+function defineProject(testMatch: string, width: number, height: number) {
+  return {
+    name: `${width}x${height}`,
+    testMatch,
+    use: { viewport: { width, height }, deviceScaleFactor: 2 },
+  };
+}
 
 export default defineConfig(baseConfig, {
   testDir: '.',
-  projects: VIEWPORTS.map((viewport) => ({
-    name: `${viewport.width}x${viewport.height}`,
-    use: { viewport, deviceScaleFactor: 2 },
-  })),
+  projects: [
+    defineProject('app.spec.ts', 320, 568),
+    defineProject('app.spec.ts', 393, 852),
+    defineProject('app.spec.ts', 430, 932),
+    defineProject('app.spec.ts', 852, 393),
+    defineProject('dev-host.spec.ts', 1440, 900),
+  ],
 });
