@@ -19,6 +19,11 @@ import type { Services } from '@/lib/services';
 
 const switchesStore = createSwitchesStore(window.initialSwitches);
 persistSwitches(switchesStore);
+// iOS backgrounds an app before ending it, which is when the app writes its pending edits.
+addEventListener('pagehide', () => switchesStore.setState({ isInBackground: true }));
+addEventListener('pageshow', ({ persisted }) => {
+  if (persisted) switchesStore.setState({ isInBackground: false });
+});
 const head = createStandInHead(switchesStore, createWorkerTickSource());
 window.standIns = { switchesStore, head };
 

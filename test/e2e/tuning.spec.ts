@@ -41,6 +41,14 @@ test('a conflict shows a message and is not saved until it is resolved', async (
   await expect.poll(() => readActiveParams(page)).toMatchObject({ gainMin: 1.5, gainMax: 4 });
 });
 
+test('an edit survives leaving the app before its debounced save', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Tuning');
+  await getButton(page, 'Increase Glance gain').click();
+  await page.reload();
+  expect((await readActiveParams(page)).gainMax).toBe(3.05);
+});
+
 test('a failed save is shown, and Try again stores the edit', async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Tuning');
