@@ -90,7 +90,7 @@ export function Slider({ label, range, value, valueText, defaultValue, onChange 
             <View className="h-full bg-accent/70" style={{ width: toPercent(value) }} />
           </View>
           <View
-            className="absolute -ml-1 h-2 w-2 rounded-full bg-subdued"
+            className="absolute -ml-[3px] h-1.5 w-1.5 rounded-full bg-foreground"
             style={{ left: toPercent(defaultValue) }}
           />
           <View
