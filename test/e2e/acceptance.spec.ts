@@ -6,6 +6,7 @@ import {
   getGroup,
   getSlider,
   openApp,
+  openRunningApp,
   openTab,
   readNumber,
   readStoredValue,
@@ -77,8 +78,7 @@ test('acceptance 4: Recenter brings all six outputs within 0.5 of zero', async (
   listener,
   standIns,
 }) => {
-  await openApp(page, { target: { port: listener.port } });
-  await startTracking(page);
+  await openRunningApp(page, listener.port);
   await standIns.turnHead({ yawDeg: 15, pitchDeg: -8, rollDeg: 6, xCm: 5, yCm: -4, zCm: 7 }, 0.6);
   await expect.poll(() => getLatestYawDeg(listener)).toBeGreaterThan(14);
   await expect(page.getByText('Aim', { exact: true })).toBeVisible();
@@ -97,8 +97,7 @@ test('acceptance 5: the gain shown is gainMin in a slow turn and gainMax in a fa
   listener,
   standIns,
 }) => {
-  await openApp(page, { target: { port: listener.port } });
-  await startTracking(page);
+  await openRunningApp(page, listener.port);
   const readGain = () => readNumber(page.getByTestId('gain'));
 
   await standIns.sweepHead(8);
@@ -113,8 +112,7 @@ test('acceptance 6: a covered camera gives holding, then searching, and packets 
   listener,
   standIns,
 }) => {
-  await openApp(page, { target: { port: listener.port } });
-  await startTracking(page);
+  await openRunningApp(page, listener.port);
 
   await standIns.set({ isCameraCovered: true });
   await expect(getBanner(page)).toContainText('Holding');
@@ -131,8 +129,7 @@ test('acceptance 7: losing the network shows netError, and tracking resumes with
   listener,
   standIns,
 }) => {
-  await openApp(page, { target: { port: listener.port } });
-  await startTracking(page);
+  await openRunningApp(page, listener.port);
 
   await listener.stop();
   await standIns.set({ isWifiOff: true });
@@ -221,8 +218,7 @@ test('acceptance 12: the background stops the packets, and Start resumes them', 
   listener,
   standIns,
 }) => {
-  await openApp(page, { target: { port: listener.port } });
-  await startTracking(page);
+  await openRunningApp(page, listener.port);
 
   await standIns.set({ isInBackground: true });
   await expectSilence(listener);

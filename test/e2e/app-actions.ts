@@ -47,6 +47,12 @@ export async function startTracking(page: Page): Promise<void> {
   await expect(getBanner(page)).toContainText('Tracking your head', { timeout: 20_000 });
 }
 
+/** Opens the app with its defaults, and tracks to the listener's `port`. */
+export async function openRunningApp(page: Page, port: number): Promise<void> {
+  await openApp(page, { target: { port } });
+  await startTracking(page);
+}
+
 export async function readNumber(locator: Locator): Promise<number> {
   return parseFloat((await locator.innerText()).replace('−', '-'));
 }

@@ -4,7 +4,7 @@ import { range } from 'es-toolkit';
 
 import { UdpListener } from '@/dev/server/udp-listener';
 
-import { getBanner, getButton, openApp, startTracking } from './app-actions';
+import { getBanner, getButton, openApp, openRunningApp } from './app-actions';
 import { expect, test } from './fixtures';
 
 const WIDE_VIEWPORT = { width: 1280, height: 720 };
@@ -55,8 +55,7 @@ test.describe('in a wide window', () => {
   test.describe('with a still head', () => {
     test.use({ initialSwitches: { headMode: 'manual', hasCameraNoise: false } });
     test.beforeEach(async ({ page, listener }) => {
-      await openApp(page, { target: { port: listener.port } });
-      await startTracking(page);
+      await openRunningApp(page, listener.port);
     });
 
     test('the cockpit follows only what the listener receives', async ({

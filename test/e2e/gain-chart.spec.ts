@@ -9,9 +9,9 @@ import {
   getCenterPoint,
   getSlider,
   openApp,
+  openRunningApp,
   openTab,
   readActiveParams,
-  startTracking,
 } from './app-actions';
 import { expect, test } from './fixtures';
 import { expectPacketFlow, getLatestYawDeg } from './packet-assertions';
@@ -30,8 +30,7 @@ test('gain chart: dragging a handle changes the slider, the stored preset and th
   listener,
   standIns,
 }) => {
-  await openApp(page, { target: { port: listener.port } });
-  await startTracking(page);
+  await openRunningApp(page, listener.port);
   await openTab(page, 'Tuning');
 
   await dragBy(getHandle(page, 'aim'), { x: 0, y: -60 });

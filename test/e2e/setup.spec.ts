@@ -6,9 +6,9 @@ import {
   getButton,
   openApp,
   openAppWithItems,
+  openRunningApp,
   openTab,
   readStoredValue,
-  startTracking,
 } from './app-actions';
 import { expect, test } from './fixtures';
 
@@ -83,8 +83,7 @@ test('Test sends zero poses, then a sweep, and saves once the player has seen it
 });
 
 test('Test asks before it stops a running session', async ({ page, listener, standIns }) => {
-  await openApp(page, { target: { port: listener.port } });
-  await startTracking(page);
+  await openRunningApp(page, listener.port);
   await openTab(page, 'Connection');
   await getButton(page, 'Test').click();
   await expect(page.getByRole('dialog')).toContainText('A test stops tracking');

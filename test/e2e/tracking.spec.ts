@@ -5,7 +5,7 @@ import {
   getBanner,
   getButton,
   getGroup,
-  openApp,
+  openRunningApp,
   startTracking,
 } from './app-actions';
 import { expect, test } from './fixtures';
@@ -19,8 +19,7 @@ import {
 test.use({ initialSwitches: { headMode: 'manual' } });
 
 test.beforeEach(async ({ page, listener, standIns }) => {
-  await openApp(page, { target: { port: listener.port } });
-  await startTracking(page);
+  await openRunningApp(page, listener.port);
   await standIns.turnHead({ yawDeg: 12 }, 1);
   await expect.poll(() => getLatestYawDeg(listener)).toBeGreaterThan(11);
 });

@@ -2,8 +2,8 @@ import {
   causeRenderError,
   getButton,
   openApp,
+  openRunningApp,
   openTab,
-  startTracking,
 } from '@/test/e2e/app-actions';
 
 import type { Scene } from './scene';
@@ -44,8 +44,7 @@ export const TRACKING_SCENES: Record<string, Scene> = {
   },
 
   blocked: async ({ page, standIns, port, browserErrors, capture }) => {
-    await openApp(page, { target: { port } });
-    await startTracking(page);
+    await openRunningApp(page, port);
     await causeRenderError(page);
     await capture('crash');
     browserErrors.length = 0;
