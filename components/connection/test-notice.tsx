@@ -3,6 +3,8 @@ import { Notice, type NoticeContent } from '@/components/ui/notice';
 import { useServices } from '@/hooks/use-app-store';
 import type { ConnectionTest } from '@/lib/connection/connection-test-store';
 
+import { PERMISSION_PROMPT_ADVICE, SEND_FAILURE_ADVICE } from './network-advice';
+
 function describeTest(test: ConnectionTest | null): NoticeContent {
   const isSweep = test?.patternName === 'sweep';
   switch (test?.phase) {
@@ -18,24 +20,21 @@ function describeTest(test: ConnectionTest | null): NoticeContent {
         tone: 'info',
         symbol: isSweep ? 'swap-horizontal' : 'access-point',
         title: isSweep ? 'Sweeping left, then right…' : 'Sending…',
-        detail: isSweep
-          ? 'Watch the octopus in opentrack on your PC.'
-          : 'If iOS asks to find devices on your local network, choose Allow.',
+        detail: isSweep ? 'Watch the octopus in opentrack on your PC.' : PERMISSION_PROMPT_ADVICE,
       };
     case 'retrying':
       return {
         tone: 'warning',
         symbol: 'refresh',
         title: 'Not sending yet. Retrying…',
-        detail: 'If iOS asks to find devices on your local network, choose Allow.',
+        detail: PERMISSION_PROMPT_ADVICE,
       };
     case 'failed':
       return {
         tone: 'error',
         symbol: 'lan-disconnect',
         title: 'The phone couldn’t send',
-        detail:
-          'Check Wi-Fi and the PC’s address, and turn on Local Network for Owlturn in Settings.',
+        detail: SEND_FAILURE_ADVICE,
       };
     case 'sent':
       return isSweep

@@ -1,3 +1,4 @@
+import { SEND_FAILURE_ADVICE } from '@/components/connection/network-advice';
 import type { NoticeContent } from '@/components/ui/notice';
 import { assessConfidence, type ConfidenceCause } from '@/lib/session/confidence';
 import type { LiveStats } from '@/lib/session/live-stats-store';
@@ -44,7 +45,7 @@ const STATUS_NOTICES: Record<SessionStatus, SessionNotice> = {
     tone: 'error',
     symbol: 'lan-disconnect',
     title: 'Can’t send to your PC',
-    detail: `Retrying every ${RETRY_INTERVAL_S} s. Check Wi-Fi and the PC’s address, and turn on Local Network for Owlturn in Settings.`,
+    detail: `Retrying every ${RETRY_INTERVAL_S} s. ${SEND_FAILURE_ADVICE}`,
     action: 'openSettings',
   },
   paused: {

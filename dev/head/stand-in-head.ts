@@ -1,10 +1,11 @@
 import { getFreeEyeLook } from '@/dev/head/eye-motion';
 import { createFollower, createSweep, createTurn, type HeadMotion } from '@/dev/motion/head-motion';
 import { createHeadScript, type HeadScript, type ScriptStep } from '@/dev/head/head-script';
-import { CAMERA_RATE_HZ, createTracePlayer } from '@/dev/head/trace-player';
+import { createTracePlayer } from '@/dev/head/trace-player';
 import { createCameraNoise } from '@/dev/motion/camera-noise';
 import { createFaceSample } from '@/dev/motion/create-face-sample';
 import type { Trace } from '@/dev/motion/parse-trace';
+import { CAMERA_RATE_HZ } from '@/dev/motion/sample-motion';
 import { subscribeToSwitch, type SwitchesStore } from '@/dev/stand-ins/switches-store';
 import { createTimerTickSource } from '@/dev/stand-ins/timer-tick-source';
 import type { FaceListener, Unsubscribe } from '@/lib/services';

@@ -1,7 +1,6 @@
 import type { TraceRow } from '@/dev/motion/parse-trace';
+import { CAMERA_RATE_HZ } from '@/dev/motion/sample-motion';
 import type { RawFaceSample } from '@/lib/tracking/types';
-
-export const CAMERA_RATE_HZ = 60;
 
 /** Yields the first tracked pose for `stillS`, then `rows` in a loop, on a clock that starts at 0. */
 function* generateRows(rows: readonly TraceRow[], stillS: number): Generator<TraceRow, undefined> {

@@ -5,7 +5,7 @@ import { InfoRow, type InfoRowProps } from '@/components/ui/info-row';
 import { LabelText, Text, ValueText } from '@/components/ui/text';
 import type { Reception } from '@/dev/pc-view/packet-monitor';
 import type { ListenerInfo } from '@/dev/protocol';
-import { EXAMPLE_PC_IP_ADDRESS } from '@/dev/stand-ins/network';
+import { EXAMPLE_HOST } from '@/lib/connection/address-input';
 
 function explainSilence({ listener, pose }: Reception): InfoRowProps {
   if (!listener) {
@@ -49,7 +49,7 @@ function explainSilence({ listener, pose }: Reception): InfoRowProps {
 }
 
 function ConnectionValues({ listener }: { listener: ListenerInfo }) {
-  const values = { 'PC IP address': EXAMPLE_PC_IP_ADDRESS, Port: listener.port };
+  const values = { 'PC IP address': EXAMPLE_HOST, Port: listener.port };
   return (
     <View className="grow gap-1">
       <View className="flex-row gap-2">

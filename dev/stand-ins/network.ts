@@ -1,9 +1,8 @@
 import { subscribeToSwitch, type SwitchesStore } from '@/dev/stand-ins/switches-store';
 import type { NetworkMonitor, NetworkState } from '@/lib/services';
 
+/** In the subnet of EXAMPLE_HOST, so that Connection shows no warning for that address. */
 export const PHONE_IP_ADDRESS = '192.168.1.23';
-/** An address in the stand-in phone's subnet, so that Connection shows no warning for it. */
-export const EXAMPLE_PC_IP_ADDRESS = '192.168.1.20';
 
 const WIFI_STATE: NetworkState = {
   isConnected: true,

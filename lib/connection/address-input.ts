@@ -1,6 +1,7 @@
 import type { NetworkState } from '@/lib/services';
 
 import { getSubnetRelation } from './subnet';
+import { DEFAULT_PORT } from './target';
 
 export const EXAMPLE_HOST = '192.168.1.20';
 /** The one error that every correct address passes through while it is typed. */
@@ -31,7 +32,7 @@ function findSyntaxError(host: string): string | null {
   if (host.split(':').length > 2)
     return `That looks like IPv6. Use the PC’s IPv4 address, like ${EXAMPLE_HOST}.`;
   if (host.includes(':'))
-    return `Only a port number can follow the address, like ${EXAMPLE_HOST}:4242.`;
+    return `Only a port number can follow the address, like ${EXAMPLE_HOST}:${DEFAULT_PORT}.`;
   if (/^\p{L}/u.test(host))
     return `A host name won’t work. Use the PC’s IP address, like ${EXAMPLE_HOST}.`;
   if (/[^\d.]/.test(host)) return 'Invalid IP address: use only numbers and dots.';

@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage } from '@/lib/services';
 
 import { parseStoredText, serializeValue, type StoredFormat } from './stored-format';
+import { createTimestamp } from './timestamp';
 
 const SAVE_DEBOUNCE_MS = 500;
 
@@ -52,7 +53,7 @@ export async function loadPersistentStore<Value>(
       store.setState(({ value }) => ({ value: merge(storedValue, value) }));
     }
     if (original.damagedText !== null) {
-      await storage.setItem(`${key}.backup.${new Date().toISOString()}`, original.damagedText);
+      await storage.setItem(`${key}.backup.${createTimestamp()}`, original.damagedText);
       original.damagedText = null;
     }
   }
